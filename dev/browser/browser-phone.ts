@@ -1,0 +1,66 @@
+import { getCalendars, getLocales } from 'expo-localization';
+import { create } from 'zustand';
+
+import { createPhone, type SimulatedPhone } from '@/dev/phone/phone';
+import type { Locale } from '@/types/settings';
+
+import { loadPhone, localDisk, savePhone } from './local-storage';
+import { createLoudspeaker } from './loudspeaker';
+import { screenSettled } from './screen-settled';
+
+const TICK_MS = 250;
+
+const useRevision = create(() => 0);
+const playSound = createLoudspeaker();
+let isFlushDue = false;
+
+function browserLocale(): Locale {
+  const [{ regionCode }] = getLocales();
+  const [{ uses24hourClock, firstWeekday }] = getCalendars();
+  return { region: regionCode, hour12: !uses24hourClock, firstWeekday: (firstWeekday ?? 1) - 1 };
+}
+
+function redraw(): void {
+  playSound(phone);
+  useRevision.setState((revision) => revision + 1);
+}
+
+function flush(): void {
+  if (!isFlushDue) return;
+  isFlushDue = false;
+  savePhone(phone.system);
+  redraw();
+}
+
+export const phone = createPhone({
+  host: { storage: localDisk('app/'), secureStorage: localDisk('keychain/'), locale: browserLocale },
+  saved: loadPhone(),
+  onChange() {
+    if (!isFlushDue) setTimeout(flush);
+    isFlushDue = true;
+  },
+  async afterCommand() {
+    flush();
+    await screenSettled();
+    // A screen that has just opened may have asked the engine for something.
+    await phone.launcher.settle();
+    flush();
+  },
+});
+
+/** Renders again whenever the phone changes. */
+export function usePhone(): SimulatedPhone {
+  useRevision();
+  return phone;
+}
+
+export function switchOn(): void {
+  Object.assign(window, { phone });
+  window.addEventListener('pagehide', flush);
+  setInterval(() => {
+    playSound(phone);
+    if (!phone.system.clock.isHeld) void phone.tick();
+  }, TICK_MS);
+  setInterval(() => phone.system.clock.isHeld || redraw(), 1000);
+  void phone.open();
+}

@@ -1,0 +1,11 @@
+/* global __dirname */
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// The app's source lies above this project root.
+config.watchFolders = [path.dirname(__dirname)];
+
+module.exports = config;

@@ -1,0 +1,38 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import { defineConfig } from '@playwright/test';
+
+const { APP_URL, CHROMIUM, PATH = '', TEST_PORT = '8099' } = process.env;
+
+function findChromium(): string {
+  const names = CHROMIUM ? [CHROMIUM] : ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+  const found = names
+    .flatMap((name) => PATH.split(path.delimiter).map((folder) => path.resolve(folder, name)))
+    .find((file) => existsSync(file));
+  if (!found) throw new Error('Chromium was not found. Put it on PATH, or set CHROMIUM to its path.');
+  return found;
+}
+
+const baseURL = APP_URL ?? `http://127.0.0.1:${TEST_PORT}`;
+
+export default defineConfig({
+  testDir: 'test/browser',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 60_000,
+  expect: { timeout: 10_000 },
+  reporter: 'list',
+  use: {
+    baseURL,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    // Unlike any zone that the tests give the phone, so that a read of the browser's own zone shows.
+    timezoneId: 'Pacific/Auckland',
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+  webServer: APP_URL
+    ? undefined
+    : { command: `npx sirv dev/dist --single --quiet --host 127.0.0.1 --port ${TEST_PORT}`, url: baseURL },
+});

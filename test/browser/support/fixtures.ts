@@ -1,0 +1,46 @@
+import { test as base, expect, type Page } from '@playwright/test';
+
+import type { PhoneControls } from '@/dev/phone/controls';
+
+type Remote<T> = {
+  [K in keyof T]: T[K] extends (...args: infer A) => infer R
+    ? (...args: A) => Promise<Awaited<R>>
+    : Remote<T[K]>;
+};
+
+/** `window.phone`, called from a test. Every call is awaited. */
+export type Phone = Remote<PhoneControls>;
+
+async function callPhone(page: Page, path: string[], args: unknown[]) {
+  if (page.url() === 'about:blank') await page.goto('/');
+  await page.waitForFunction(() => 'phone' in window);
+  return page.evaluate(
+    ([names, values]) => names.reduce((owner: any, name) => owner[name], window)(...values),
+    [path, args] as const,
+  );
+}
+
+function remote(page: Page, path: string[]): unknown {
+  return new Proxy(() => {}, {
+    // With a `then`, awaiting the proxy itself would call it.
+    get: (_, name) =>
+      typeof name === 'string' && name !== 'then' ? remote(page, [...path, name]) : undefined,
+    apply: (_, __, args) => callPhone(page, path, args),
+  });
+}
+
+export const test = base.extend<{ phone: Phone; consoleErrors: string[] }>({
+  phone: ({ page }, provide) => provide(remote(page, ['phone']) as Phone),
+
+  /** A test that expects an error takes it out of this list. */
+  consoleErrors: [
+    async ({ page }, provide) => {
+      const errors: string[] = [];
+      page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+      page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+      await provide(errors);
+      expect(errors, 'console and page errors').toEqual([]);
+    },
+    { auto: true },
+  ],
+});
