@@ -17,3 +17,8 @@ export function sortedBy<Row>(rows: readonly Row[], rank: (row: Row) => number |
 export function joinWithAnd(words: readonly string[]): string {
   return words.length < 2 ? words.join('') : `${words.slice(0, -1).join(', ')} and ${words.at(-1)}`;
 }
+
+/** Gives back the same array where nothing is dropped, so that nothing is saved or drawn again. */
+export function without<Row>(rows: Row[], drop: (row: Row) => boolean): Row[] {
+  return rows.some(drop) ? rows.filter((row) => !drop(row)) : rows;
+}

@@ -22,3 +22,5 @@ export const EntitlementSchema = v.object({
 
 export type Product = v.InferOutput<typeof ProductSchema>;
 export type Entitlement = v.InferOutput<typeof EntitlementSchema>;
+/** As much of the Entitlement as decides what rings. */
+export type PremiumState = Pick<Entitlement, 'premium' | 'lapsedAt'>;

@@ -28,9 +28,13 @@ export function daysBetween(from: LocalDate, to: LocalDate): number {
   return dayNumberOf(to) - dayNumberOf(from);
 }
 
-/** 0 is Sunday. */
+/** 0 is Sunday. Day number 0 was a Thursday. */
+export function weekdayOfDayNumber(dayNumber: number): number {
+  return ((dayNumber % 7) + 11) % 7;
+}
+
 export function weekdayOf(date: LocalDate): number {
-  return new Date(date).getUTCDay();
+  return weekdayOfDayNumber(dayNumberOf(date));
 }
 
 export function dayOfMonth(date: LocalDate): number {

@@ -1,0 +1,102 @@
+import { HISTORY_DAYS, MISSION_HOURS } from '@/constants/limits';
+import type { Instant } from '@/types/fields';
+import type { AlarmLog, Armed, Ring } from '@/types/ring';
+
+import { sortedBy } from '../lists';
+import type { DayAlarm } from '../resolution/resolve-day';
+import { defaultSnooze } from '../resolution/rule-book';
+import type { Schedule } from '../resolution/schedule';
+import { DAY, dateOf, dayNumberOf, HOUR, MINUTE } from '../time/dates';
+import { alarmNotificationId, type AlarmNotificationRef, occurrenceId, readNotificationId } from './ids';
+import type { Moment } from './moment';
+import { newRing, RING_LENGTH, ringFor } from './ring';
+
+/** An alarm whose time has come, with when and whether it sounded as far as the phone's traces tell. */
+export interface Fire {
+  ring: Ring;
+  wantsSerious: boolean;
+}
+
+/** A phone takes a moment to deliver an alarm and start the app. */
+const ON_TIME = MINUTE;
+
+function lastSettled({ settled }: AlarmLog, { now, schedule, incomplete }: Moment): Instant {
+  if (!settled) return now;
+  // Alarms keep their wall-clock time, so after travel the search starts from the same time on the wall.
+  const { zone } = schedule;
+  const since = settled.zone === zone.name ? settled.at : zone.instantOf(settled.date, settled.time);
+  // Incomplete data may ring, but older alarms wait to be judged until it can all be read.
+  return Math.max(since, now - (incomplete ? RING_LENGTH : HISTORY_DAYS * DAY));
+}
+
+function alarmsBetween(schedule: Schedule, after: Instant, through: Instant): DayAlarm[] {
+  const found: DayAlarm[] = [];
+  const lastDay = dayNumberOf(schedule.zone.dateAt(through));
+  for (let day = dayNumberOf(schedule.zone.dateAt(after)); day <= lastDay; day++) {
+    found.push(...schedule.day(dateOf(day)).alarms.filter(({ at }) => after < at && at <= through));
+  }
+  return found;
+}
+
+function alarmBehind(schedule: Schedule, { date, ringId }: AlarmNotificationRef): DayAlarm | undefined {
+  return schedule.day(date).alarms.find((alarm) => occurrenceId(alarm) === ringId);
+}
+
+/** Every fire since the log was last settled, in order. It may name an occurrence twice, or one already known. */
+export function findFires(log: AlarmLog, moment: Moment): Fire[] {
+  const { now, schedule, watching } = moment;
+  const travelled = log.settled !== null && log.settled.zone !== schedule.zone.name;
+  const displayed = moment.displayedIds.flatMap((id) => readNotificationId(id) ?? []);
+  const isDisplayed = (ringId: string): boolean => displayed.some((shown) => shown.ringId === ringId);
+
+  function soundedOnTime(ring: Ring, armed: Armed | undefined): Ring['sounded'] {
+    if (watching) return now - ring.soundsAt < ON_TIME && moment.notificationsAllowed ? 'yes' : 'no';
+    if (isDisplayed(ring.id)) return 'yes';
+    // Not yet due where it was armed, but past here: travel jumped over it.
+    return armed && armed.at <= now && moment.notificationsAllowed ? 'assumed' : 'no';
+  }
+
+  function fireOf(alarm: DayAlarm, dueAt: Instant): Fire {
+    const ring = { ...ringFor(schedule, alarm), soundsAt: dueAt };
+    const armedId = alarmNotificationId(ring.id, 'ring');
+    const armed = log.armed.find(({ id }) => id === armedId);
+    const sounded = soundedOnTime(ring, armed);
+    const late = now - dueAt;
+    const startsLate = sounded === 'no' && late >= ON_TIME && late < RING_LENGTH;
+    // An alarm that is over, or that an unreadable ledger cannot judge, is what the phone was given.
+    const asArmed = armed && (late >= RING_LENGTH || moment.incomplete) ? armed.serious : true;
+    return {
+      ring: { ...ring, sounded, soundsAt: startsLate ? now : dueAt },
+      wantsSerious: alarm.serious && asArmed,
+    };
+  }
+
+  /** A closed app rang it, and then travel or a change of the clock put its time ahead again. */
+  function rangEarlier(armed: Armed): Fire[] {
+    const ref = readNotificationId(armed.id);
+    const leftThePhone = travelled && armed.at <= now && !moment.pendingIds.includes(armed.id);
+    const alarm = ref && (leftThePhone || isDisplayed(ref.ringId)) && alarmBehind(schedule, ref);
+    if (!alarm || alarm.at <= now) return [];
+    // With the clock set back there is no telling when, so long enough ago to be over.
+    const fire = fireOf(alarm, armed.at <= now ? armed.at : now - MISSION_HOURS * HOUR);
+    return fire.ring.sounded === 'no' ? [] : [fire];
+  }
+
+  /** The phone is ringing for something that unreadable or damaged data cannot explain. It rings. */
+  function adopt(shown: AlarmNotificationRef): Fire[] {
+    const late = now - schedule.zone.instantOf(shown.date, shown.time);
+    if (late < 0 || (late >= RING_LENGTH && shown.kind !== 'snooze')) return [];
+    const alarm = alarmBehind(schedule, shown);
+    const ring = alarm
+      ? ringFor(schedule, alarm)
+      : newRing({ ...shown, id: shown.ringId, label: 'Alarm' }, now - late, defaultSnooze(moment.settings));
+    return [{ ring: { ...ring, sounded: 'yes', soundsAt: now }, wantsSerious: false }];
+  }
+
+  const fires = [
+    ...alarmsBetween(schedule, lastSettled(log, moment), now).map((alarm) => fireOf(alarm, alarm.at)),
+    ...(watching ? [] : log.armed.flatMap(rangEarlier)),
+    ...(moment.incomplete || log.damaged.length > 0 ? displayed.flatMap(adopt) : []),
+  ];
+  return sortedBy(fires, ({ ring }) => ring.fireAt);
+}
