@@ -1,4 +1,5 @@
-export const SPACE = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+/** `inset` is the side padding inside cards and rows. */
+export const SPACE = { xxs: 2, xs: 4, sm: 8, md: 12, inset: 14, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const RADIUS = { sm: 12, md: 16, lg: 20, sheet: 28, pill: 999 } as const;
 

@@ -1,0 +1,99 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FADE_IN, useRise } from '@/components/ui/motion';
+import { Portal } from '@/components/ui/OverlayHost';
+import { Text } from '@/components/ui/Text';
+import { useOverlayFocus } from '@/components/ui/use-overlay-focus';
+import { SPACE } from '@/constants/scales';
+import { makeStyles, ThemeProvider, useTheme } from '@/hooks/theme-provider';
+
+export interface OverlayProps {
+  visible: boolean;
+  title: string;
+  /** Called for Escape, Android's back button and a tap outside. */
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+interface PanelProps extends OverlayProps {
+  placement: 'centre' | 'bottom';
+  panelStyle: StyleProp<ViewStyle>;
+}
+
+/** The scrim and panel behind dialogs and sheets. It hides while another screen covers its own. */
+export function Overlay({
+  visible,
+  title,
+  onClose,
+  children,
+  placement,
+  panelStyle,
+}: PanelProps): ReactElement | null {
+  const styles = useStyles();
+  const { scheme } = useTheme();
+  const insets = useSafeAreaInsets();
+  const focused = useIsFocused();
+  const rise = useRise();
+  if (!visible || !focused) return null;
+
+  return (
+    <Portal onClose={onClose}>
+      <ThemeProvider mode={scheme}>
+        <Animated.View aria-hidden style={[styles.scrim, FADE_IN]}>
+          <Pressable accessible={false} tabIndex={-1} onPress={() => onClose()} style={styles.outside} />
+        </Animated.View>
+        <View
+          style={[
+            styles.stage,
+            { paddingTop: insets.top + SPACE.lg },
+            placement === 'centre' && { justifyContent: 'center', paddingBottom: insets.bottom + SPACE.lg },
+          ]}
+        >
+          <Animated.View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            style={[styles.panel, panelStyle, rise]}
+          >
+            {children}
+          </Animated.View>
+        </View>
+      </ThemeProvider>
+    </Portal>
+  );
+}
+
+/** An overlay's heading, which takes the focus when it opens. */
+export function OverlayTitle({ children }: { children: string }): ReactElement {
+  const styles = useStyles();
+  const ref = useOverlayFocus();
+  return (
+    <View
+      ref={ref}
+      accessible
+      role="heading"
+      aria-level={2}
+      {...(Platform.OS === 'web' && { tabIndex: -1 })}
+      style={styles.title}
+    >
+      <Text variant="headline">{children}</Text>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  outside: { flex: 1, cursor: 'auto' },
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  panel: {
+    flexShrink: 1,
+    backgroundColor: colors.raisedSurface,
+    boxShadow: `0 0 0 1px ${colors.outlineVariant}`,
+  },
+  title: { flexShrink: 1, outlineStyle: 'solid', outlineWidth: 0 },
+}));

@@ -1,0 +1,80 @@
+import {
+  createContext,
+  useContext,
+  useId,
+  useLayoutEffect,
+  useState,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { ToastHost } from '@/components/ui/ToastHost';
+import { useCloseRequest } from '@/components/ui/use-close-request';
+
+interface Overlay {
+  id: string;
+  children: ReactNode;
+  onClose: () => void;
+}
+
+const SetOverlays = createContext<Dispatch<SetStateAction<Overlay[]>>>(() => {
+  throw new Error('A dialog or sheet must be inside UiRoot.');
+});
+
+/** Draws dialogs, sheets and toasts over the app, inside its root view. Only the top layer can be reached. */
+export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
+  const [overlays, setOverlays] = useState<Overlay[]>([]);
+  const top = overlays.at(-1);
+  useCloseRequest(top?.onClose);
+
+  return (
+    <SetOverlays value={setOverlays}>
+      <View style={styles.host}>
+        <Layer covered={top !== undefined}>{children}</Layer>
+        {overlays.map((overlay) => (
+          <Layer key={overlay.id} covered={overlay !== top}>
+            {overlay.children}
+          </Layer>
+        ))}
+        <ToastHost overOverlay={top !== undefined} />
+      </View>
+    </SetOverlays>
+  );
+}
+
+function Layer({ covered, children }: { covered: boolean; children: ReactNode }): ReactElement {
+  return (
+    // Never flattened, so that covering it does not move the native screens to a new parent.
+    <View collapsable={false} aria-hidden={covered} {...{ inert: covered }} style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
+  );
+}
+
+/** Draws its children in the host. They see the contexts above `UiRoot`, not those of their screen. */
+export function Portal({ children, onClose }: Omit<Overlay, 'id'>): null {
+  const id = useId();
+  const setOverlays = useContext(SetOverlays);
+
+  useLayoutEffect(() => {
+    const overlay = { id, children, onClose };
+    setOverlays((all) =>
+      all.some((each) => each.id === id)
+        ? all.map((each) => (each.id === id ? overlay : each))
+        : [...all, overlay],
+    );
+  }, [id, children, onClose, setOverlays]);
+
+  useLayoutEffect(() => {
+    // Otherwise typing would go on in a field behind the overlay.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    return () => setOverlays((all) => all.filter((each) => each.id !== id));
+  }, [id, setOverlays]);
+
+  return null;
+}
+
+const styles = StyleSheet.create({ host: { flex: 1, overflow: 'hidden' } });

@@ -1,0 +1,104 @@
+import Slider from '@react-native-community/slider';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { ROW, RowContent, type RowContentProps } from '@/components/ui/RowContent';
+import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
+import { SPACE, TOUCH_TARGET } from '@/constants/scales';
+import { useTheme } from '@/hooks/theme-provider';
+
+interface StepperProps extends Pick<RowContentProps, 'title' | 'subtitle' | 'icon' | 'tint'> {
+  value: number;
+  onChange: (value: number) => void;
+  min: number;
+  max: number;
+  step?: number;
+  format?: (value: number) => string;
+  /** Adds a slider for a long range. It reports once, when the finger lifts. */
+  slider?: boolean;
+}
+
+/** A row with buttons named "Decrease <title>" and "Increase <title>". */
+export function Stepper({
+  value,
+  onChange,
+  min,
+  max,
+  step = 1,
+  format = String,
+  slider = false,
+  ...content
+}: StepperProps): ReactElement {
+  const { colors } = useTheme();
+  const [dragged, setDragged] = useState<number | null>(null);
+  const [spoken, setSpoken] = useState<string>();
+  useAnnouncement(spoken);
+
+  function change(wanted: number): void {
+    const next = Math.min(max, Math.max(min, wanted));
+    setDragged(null);
+    setSpoken(format(next));
+    onChange(next);
+  }
+
+  return (
+    <View role="group" aria-label={content.title}>
+      <View style={styles.row}>
+        <View style={styles.label}>
+          <RowContent {...content} />
+        </View>
+        <View style={styles.controls}>
+          <IconButton
+            icon={Minus}
+            label={`Decrease ${content.title}`}
+            variant="tonal"
+            disabled={value <= min}
+            onPress={() => change(value - step)}
+          />
+          <Text aria-live="polite" weight="semibold" align="center" style={styles.value}>
+            {format(dragged ?? value)}
+          </Text>
+          <IconButton
+            icon={Plus}
+            label={`Increase ${content.title}`}
+            variant="tonal"
+            disabled={value >= max}
+            onPress={() => change(value + step)}
+          />
+        </View>
+      </View>
+      {slider && (
+        // The buttons serve keyboards and screen readers, which the slider does not in a browser.
+        <View aria-hidden style={styles.track}>
+          <Slider
+            value={value}
+            minimumValue={min}
+            maximumValue={max}
+            step={step}
+            tapToSeek
+            onSlidingStart={setDragged}
+            onValueChange={(next) => setDragged((current) => (current === null ? null : next))}
+            onSlidingComplete={change}
+            minimumTrackTintColor={colors.primary}
+            maximumTrackTintColor={colors.outlineVariant}
+            thumbTintColor={colors.primary}
+            style={styles.slider}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { ...ROW, flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACE.xs },
+  label: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, flexGrow: 1, flexBasis: 150 },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, maxWidth: '100%' },
+  value: { minWidth: 60, flexShrink: 1 },
+  track: { paddingHorizontal: SPACE.inset, paddingBottom: SPACE.xs },
+  slider: { height: TOUCH_TARGET },
+});

@@ -1,0 +1,160 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import { useEffectEvent, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { TimeDial } from '@/components/ui/TimeDial';
+import { TimeReadout, type TimeUnit } from '@/components/ui/TimeReadout';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/scales';
+import { minutesOf, timeOf } from '@/domain/time/dates';
+import { formatTime } from '@/domain/time/format';
+import { parseTime } from '@/domain/time/parse-time';
+import { makeStyles } from '@/hooks/theme-provider';
+import type { LocalTime } from '@/types/fields';
+
+/** Below this width the figures shrink, to leave room for the trailing control. */
+const COMPACT_WIDTH = 330;
+const DIAL_SIZE = { oneRing: 224, twoRings: 256 };
+
+interface TimePickerProps {
+  value: LocalTime;
+  onChange: (time: LocalTime) => void;
+  /** Why the typed text is not a time, or null once it is. `value` must not be saved while there is an error. */
+  onError: (error: string | null) => void;
+  hour12: boolean;
+  /** Shows OFF in place of the time and the dial. */
+  off?: boolean;
+  /** Sits beside the time: the "Ring" switch. */
+  trailing?: ReactNode;
+}
+
+export function TimePicker({
+  value,
+  onChange,
+  onError,
+  hour12,
+  off = false,
+  trailing,
+}: TimePickerProps): ReactElement {
+  const styles = useStyles();
+  const [compact, setCompact] = useState(false);
+  const [unit, setUnit] = useState<TimeUnit>('hour');
+  const [typing, setTyping] = useState<{ text: string; before: LocalTime } | null>(null);
+
+  const typed = typing && parseTime(typing.text);
+  const error = typed && 'error' in typed && !off ? typed.error : null;
+  const hour = Math.floor(minutesOf(value) / 60);
+  const minute = minutesOf(value) % 60;
+  // A 12-hour dial stays in its half of the day.
+  const firstHour = hour12 && hour >= 12 ? 12 : 0;
+
+  const report = useEffectEvent(onError);
+  useLayoutEffect(() => {
+    if (error === null) return;
+    report(error);
+    return () => report(null);
+  }, [error]);
+
+  function set(nextHour: number, nextMinute: number): void {
+    const time = timeOf(nextHour * 60 + nextMinute);
+    if (time !== value) onChange(time);
+  }
+
+  function type(text: string): void {
+    setTyping({ text, before: typing?.before ?? value });
+    const result = parseTime(text);
+    if ('time' in result) onChange(result.time);
+  }
+
+  function showDial(next: TimeUnit): void {
+    // On the way to "25:00" the text was "2", a time that nobody meant.
+    if (typing && error) onChange(typing.before);
+    setTyping(null);
+    setUnit(next);
+  }
+
+  return (
+    <View
+      onLayout={(event) => setCompact(event.nativeEvent.layout.width < COMPACT_WIDTH)}
+      style={styles.card}
+    >
+      <View style={styles.top}>
+        {off ? (
+          <Text variant="display" tone="muted">
+            OFF
+          </Text>
+        ) : (
+          <TimeReadout
+            time={error ? null : value}
+            hour12={hour12}
+            unit={typing ? null : unit}
+            compact={compact}
+            onUnit={showDial}
+            onPeriod={(pm) => set((hour % 12) + (pm ? 12 : 0), minute)}
+          />
+        )}
+        {trailing}
+      </View>
+      {!off && (
+        <View style={styles.input}>
+          {typing ? (
+            <TextField
+              label="Time"
+              // Once something else changes the time, such as the PM button, the text follows it.
+              value={
+                typed && 'time' in typed && typed.time !== value ? formatTime(value, hour12) : typing.text
+              }
+              onChangeText={type}
+              error={error}
+              hint={hour12 ? 'Like 630 or 6:30 pm' : 'Like 630 or 18:30'}
+              autoFocus
+              selectTextOnFocus
+              autoCapitalize="none"
+              autoComplete="off"
+              autoCorrect={false}
+              keyboardType="numbers-and-punctuation"
+              enterKeyHint="done"
+              style={styles.field}
+            />
+          ) : (
+            <TimeDial
+              face={unit === 'minute' ? 'minutes' : hour12 ? 'hours12' : 'hours24'}
+              size={hour12 ? DIAL_SIZE.oneRing : DIAL_SIZE.twoRings}
+              value={unit === 'minute' ? minute : hour - firstHour}
+              onChange={(next) => (unit === 'minute' ? set(hour, next) : set(firstHour + next, minute))}
+              onPicked={() => setUnit('minute')}
+            />
+          )}
+          <IconButton
+            icon={typing ? Clock : Keyboard}
+            label={typing ? 'Use the dial' : 'Type the time'}
+            onPress={() =>
+              typing ? showDial('hour') : setTyping({ text: formatTime(value, hour12), before: value })
+            }
+            style={typing ? styles.besideField : styles.besideDial}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  card: { borderRadius: RADIUS.md, backgroundColor: colors.surfaceContainerLow },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    minHeight: 2 * TOUCH_TARGET,
+    paddingHorizontal: SPACE.inset,
+  },
+  input: { paddingBottom: SPACE.inset },
+  field: { marginLeft: TOUCH_TARGET + SPACE.md, marginRight: SPACE.inset },
+  besideDial: { position: 'absolute', left: 6, bottom: 6 },
+  besideField: { position: 'absolute', left: 6, top: 27 },
+}));

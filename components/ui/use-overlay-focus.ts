@@ -1,0 +1,26 @@
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import { AccessibilityInfo, Platform, TextInput, type View } from 'react-native';
+
+/** Moves the focus to the returned view, unless a field in the overlay took it, and gives it back on closing. */
+export function useOverlayFocus(): RefObject<View | null> {
+  const target = useRef<View>(null);
+  // Read while rendering, because the opener loses the focus as soon as its layer is inert.
+  const [opener] = useState(() => (Platform.OS === 'web' ? document.activeElement : null));
+
+  useEffect(() => {
+    const view = target.current;
+    if (Platform.OS !== 'web') {
+      if (view && !TextInput.State.currentlyFocusedInput())
+        AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
+      return;
+    }
+    if (view instanceof HTMLElement && !view.closest('[aria-modal]')?.contains(document.activeElement)) {
+      view.focus({ preventScroll: true });
+    }
+    return () => {
+      if (opener instanceof HTMLElement) opener.focus({ preventScroll: true });
+    };
+  }, [opener]);
+
+  return target;
+}
