@@ -1,0 +1,27 @@
+import type { AlarmStream } from '@/modules/alarm-stream';
+import type { Speaker } from '@/services/device';
+
+import { handSoundToPlayer } from './notifee/ring-service';
+import { PREVIEW_MS, RING_LIMIT_MS, RISE_MS, VIBRATION } from './ring-style';
+
+/** Plays on Android's alarm stream: at alarm volume, in silent mode, and with the app off screen. */
+export function createAlarmSpeaker(stream: AlarmStream): Speaker {
+  let previews = 0;
+
+  return {
+    worksInBackground: true,
+    async ring({ soundId, vibrate }) {
+      await stream.ring(soundId, vibrate ? VIBRATION : null, RISE_MS, RING_LIMIT_MS);
+      // The player is sounding, so the ring has not failed even if a notification goes on sounding too.
+      await handSoundToPlayer().catch(console.warn);
+    },
+    silence: () => stream.silence(),
+    preview(soundId) {
+      const own = ++previews;
+      stream.preview(soundId, PREVIEW_MS).catch(console.warn);
+      return () => {
+        if (own === previews) stream.endPreview().catch(console.warn);
+      };
+    },
+  };
+}

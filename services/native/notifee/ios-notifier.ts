@@ -1,0 +1,38 @@
+import notifee, { type NotificationIOS } from '@notifee/react-native';
+
+import type { Notifier } from '@/services/device';
+import type { AlarmSound, PlannedNotification } from '@/types/notification';
+
+import { buttonSetOf, iosCategories } from './buttons';
+import { isAlarm, notifeeCalls, type Prepared } from './notifier';
+import { criticalAlertsAllowed } from './settings';
+
+function alarmOptions(planned: PlannedNotification, sound: AlarmSound, critical: boolean): NotificationIOS {
+  return {
+    categoryId: buttonSetOf(planned),
+    threadId: 'alarms',
+    sound: `${sound.soundId}.wav`,
+    interruptionLevel: critical ? 'critical' : 'timeSensitive',
+    ...(critical && { critical, criticalVolume: 1 }),
+    // While the app is open it shows Ringing and plays the sound itself.
+    foregroundPresentationOptions: { sound: false, banner: false, badge: false, list: true },
+  };
+}
+
+export function createIosNotifier(): Notifier {
+  let hasCategories = false;
+
+  async function prepare(planned: PlannedNotification, sound: AlarmSound): Promise<Prepared> {
+    if (!hasCategories) {
+      await notifee.setNotificationCategories(iosCategories());
+      hasCategories = true;
+    }
+    const { id, title, body } = planned;
+    const ios = isAlarm(planned)
+      ? alarmOptions(planned, sound, await criticalAlertsAllowed())
+      : { sound: 'default' };
+    return { notification: { id, title, body, ios } };
+  }
+
+  return { ...notifeeCalls(prepare), limit: 64, loopsSound: false, wakesApp: false };
+}
