@@ -1,4 +1,4 @@
-import { getCalendars, getLocales } from 'expo-localization';
+import { Info } from 'luxon';
 import { create } from 'zustand';
 
 import { createPhone, type SimulatedPhone } from '@/dev/phone/phone';
@@ -15,9 +15,12 @@ const playSound = createLoudspeaker();
 let isFlushDue = false;
 
 function browserLocale(): Locale {
-  const [{ regionCode }] = getLocales();
-  const [{ uses24hourClock, firstWeekday }] = getCalendars();
-  return { region: regionCode, hour12: !uses24hourClock, firstWeekday: (firstWeekday ?? 1) - 1 };
+  const { locale, hour12 = false } = new Intl.DateTimeFormat([], { hour: 'numeric' }).resolvedOptions();
+  return {
+    region: new Intl.Locale(locale).maximize().region ?? null,
+    hour12,
+    firstWeekday: Info.getStartOfWeek({ locale }) % 7,
+  };
 }
 
 function redraw(): void {

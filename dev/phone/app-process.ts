@@ -10,6 +10,8 @@ import type { System } from './system';
 const STRIDE = [1.45, 0.62, 1.34, 0.58, 1.4];
 const SAMPLES_PER_STEP = STRIDE.length / 2;
 
+let processCount = 0;
+
 interface ProcessEvents {
   onKillFault(): void;
   onChange(): void;
@@ -17,6 +19,7 @@ interface ProcessEvents {
 
 /** One run of the app's JavaScript: its timers, its subscriptions and its calls to the system. */
 export class AppProcess {
+  readonly id = ++processCount;
   alive = true;
   foreground = false;
   ringing: AlarmSound | null = null;

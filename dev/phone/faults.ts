@@ -1,3 +1,5 @@
+import type { BillingCall } from '@/dev/store/relay-billing';
+
 /** Every call of the device that the app awaits. */
 export type DeviceCall =
   | `${'storage' | 'secureStorage'}.${'get' | 'set' | 'remove'}`
@@ -5,7 +7,7 @@ export type DeviceCall =
   | `access.${'read' | 'request' | 'openSettings'}`
   | `motion.${'read' | 'request' | 'stepsBetween'}`
   | `speaker.${'ring' | 'silence'}`
-  | `billing.${'getOffers' | 'purchase' | 'restore' | 'getEntitlement' | 'manageSubscription'}`;
+  | `billing.${BillingCall}`;
 
 export interface FailureScope {
   /** A storage key or a notification id. Without it, every one. */

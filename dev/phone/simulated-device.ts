@@ -1,4 +1,5 @@
 import { standInPush } from '@/dev/stand-in-push';
+import { relayBilling } from '@/dev/store/relay-billing';
 import type { Billing } from '@/services/billing';
 import type { Device, KeyValueStore, Motion, Notifier } from '@/services/device';
 
@@ -109,12 +110,8 @@ function createMotion({ pedometer, permissions }: System, app: AppProcess): Moti
 
 function createBilling({ store }: System, app: AppProcess): Billing {
   return {
-    getOffers: () => app.call('billing.getOffers', () => store.getOffers()),
-    purchase: (product) => app.call('billing.purchase', () => store.purchase(product)),
-    restore: () => app.call('billing.restore', () => store.restore()),
-    getEntitlement: () => app.call('billing.getEntitlement', () => store.getEntitlement()),
+    ...relayBilling(store, (name, call) => app.call(`billing.${name}`, call)),
     // An app that is off screen hears nothing, and has to ask when it returns.
     onChange: (listener) => store.onChange((entitlement) => app.foreground && listener(entitlement)),
-    manageSubscription: () => app.call('billing.manageSubscription', () => store.manageSubscription()),
   };
 }
