@@ -9,14 +9,14 @@ module.exports = {
       testMatch: ['<rootDir>/test/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/test/native/', '<rootDir>/test/release/'],
       transform: { '\\.m?[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
-      transformIgnorePatterns: ['/node_modules/(?!temporal-|expo/virtual)'],
+      transformIgnorePatterns: ['/node_modules/(?!memoize-one|temporal-|expo/virtual)'],
     },
     {
       ...shared,
       displayName: 'native',
       preset: 'jest-expo',
       testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
-      transformIgnorePatterns: ['/node_modules/(?!@?react-native|@?expo|@notifee)'],
+      transformIgnorePatterns: ['/node_modules/(?!memoize-one|@?react-native|@?expo|@notifee)'],
     },
   ],
 };

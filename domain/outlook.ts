@@ -1,4 +1,4 @@
-import memoizeOne from 'memoize-one';
+import { memoizeOne } from 'memoize-one';
 
 import { HORIZON_DAYS } from '@/constants/limits';
 import type { MotionAccess } from '@/types/access';

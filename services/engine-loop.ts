@@ -1,0 +1,194 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { missedNotice } from '@/domain/plan/notices';
+import type { Moment } from '@/domain/rings/moment';
+import { isUnseenMiss } from '@/domain/rings/records';
+import { settle } from '@/domain/rings/settle';
+import { motionBlock } from '@/domain/serious/motion';
+import { MINUTE } from '@/domain/time/dates';
+import type { Instant } from '@/types/fields';
+import type { PlannedNotification } from '@/types/notification';
+
+import { succeeds } from './attempt';
+import { Collections } from './collections';
+import type { Device, Unsubscribe } from './device';
+import { type EngineState, type Snapshot, snapshotTaker, whatComesNext } from './engine-state';
+import { EntitlementVault } from './entitlement-vault';
+import { PhoneSchedule } from './phone-schedule';
+import { ASSUMED_STATUS, readPhoneStatus } from './phone-status';
+import { Ringer } from './ringer';
+import { createStorage } from './storage';
+import { syncWindow } from './window-sync';
+
+/** What a change has to work with, once the records are settled up to now. */
+export interface Turn {
+  snapshot: Snapshot;
+  moment: Moment;
+  collections: Collections;
+  vault: EntitlementVault;
+  /** Delivered at the end of the pass. */
+  notices: PlannedNotification[];
+  /** Published together with the change. */
+  extraState: Partial<EngineState>;
+}
+
+export interface EngineLoop {
+  store: StoreApi<EngineState>;
+  /**
+   * Joins the queue. Resolves once the change is saved and published, before the phone's scheduling calls.
+   * With `look`, the phone's permissions and notifications are read afresh first.
+   */
+  run<Result>(change: (turn: Turn) => Result | Promise<Result>, look?: boolean): Promise<Result>;
+  idle(): Promise<void>;
+}
+
+/**
+ * The one queue. Every pass settles what the clock says has happened, applies its change, saves, publishes,
+ * and brings the phone in step. Settling comes first so that an edit never reaches back in time.
+ */
+export function createEngineLoop(
+  device: Device,
+  afterPublish: (state: EngineState) => Promise<void>,
+): EngineLoop {
+  const { clock, display, notifier } = device;
+  const collections = new Collections(createStorage(device.storage, clock));
+  const vault = new EntitlementVault(device.secureStorage);
+  const schedule = new PhoneSchedule(notifier, clock);
+  const ringer = new Ringer(device);
+  const takeSnapshot = snapshotTaker(device);
+
+  let status = ASSUMED_STATUS;
+  let stayedOpen = false;
+  let cancelTimer: Unsubscribe | undefined;
+  let tail: Promise<void> = Promise.resolve();
+  let queued = 0;
+
+  const snapshotAt = (now: Instant): Snapshot =>
+    takeSnapshot(collections.data, vault.current(collections.data.alarms.plannedWith), status, now);
+
+  const store = createStore<EngineState>(() => ({
+    ...snapshotAt(clock.now()),
+    ready: false,
+    foreground: false,
+    next: null,
+    wakeAt: null,
+    unreadable: [],
+    saveFailed: false,
+    coverage: null,
+    completedMission: null,
+  }));
+
+  display.onForegroundChange(() => {
+    stayedOpen = false;
+  });
+
+  async function lookAtPhone(): Promise<void> {
+    [status] = await Promise.all([readPhoneStatus(device, status), schedule.reread()]);
+  }
+
+  function settleNow(): Turn {
+    const snapshot = snapshotAt(clock.now());
+    const moment: Moment = {
+      now: snapshot.now,
+      schedule: snapshot.outlook.schedule,
+      settings: snapshot.data.settings,
+      premium: snapshot.entitlement.premium,
+      motionBlock: motionBlock(status.motion),
+      foreground: display.isForeground(),
+      notificationsAllowed: status.access.notifications === 'granted',
+      watching: notifier.wakesApp || stayedOpen,
+      displayedIds: status.displayedIds,
+      pendingIds: [...schedule.pending.keys()],
+      incomplete: collections.unreadable.length > 0,
+    };
+    collections.record(settle(collections.data, moment));
+    stayedOpen = moment.foreground;
+
+    const last = collections.data.history.at(-1);
+    const justMissed = last && isUnseenMiss(last) && !snapshot.outlook.finished.has(last.id);
+    const notices =
+      justMissed && !moment.foreground ? [missedNotice(last, moment.now, snapshot.locale.hour12)] : [];
+    return { snapshot: snapshotAt(moment.now), moment, collections, vault, notices, extraState: {} };
+  }
+
+  async function saveAndPublish({ moment, extraState }: Turn): Promise<EngineState> {
+    const { alarms } = collections.data;
+    const { premium, lapsedAt } = vault.current(alarms.plannedWith);
+    if (premium !== alarms.plannedWith.premium || lapsedAt !== alarms.plannedWith.lapsedAt) {
+      collections.record({ ...collections.data, alarms: { ...alarms, plannedWith: { premium, lapsedAt } } });
+    }
+    await collections.flush();
+    await vault.flush();
+
+    const snapshot = snapshotAt(moment.now);
+    const { unreadable, saveFailed } = collections;
+    const { foreground } = moment;
+    store.setState({
+      ...snapshot,
+      ...whatComesNext(snapshot),
+      ...extraState,
+      ready: true,
+      foreground,
+      unreadable,
+      saveFailed,
+    });
+    return store.getState();
+  }
+
+  function setTimer({ foreground, wakeAt, data }: EngineState): void {
+    cancelTimer?.();
+    const now = clock.now();
+    const untilDue = Math.max(0, (wakeAt ?? Infinity) - now);
+    // Each minute on screen, for the countdown and because no event tells of every clock or zone change.
+    const wait = foreground ? Math.min(untilDue, MINUTE - (now % MINUTE)) : untilDue;
+    if (foreground || data.alarms.rings.length > 0)
+      cancelTimer = clock.after(wait, () => void run(() => {}, true));
+  }
+
+  async function bringPhoneInStep(state: EngineState, notices: PlannedNotification[]): Promise<void> {
+    status = { ...status, displayedIds: await ringer.follow(state, status.displayedIds, notices) };
+    await succeeds(() => afterPublish(state));
+
+    const synced = await syncWindow(state, notifier, schedule, () => queued > 1);
+    if (!synced) return;
+    const { alarms } = collections.data;
+    if (JSON.stringify(synced.armed) !== JSON.stringify(alarms.armed)) {
+      collections.record({ ...collections.data, alarms: { ...alarms, armed: synced.armed } });
+      await collections.flush();
+    }
+    if (JSON.stringify(synced.coverage) !== JSON.stringify(state.coverage))
+      store.setState({ coverage: synced.coverage });
+  }
+
+  function run<Result>(
+    change: (turn: Turn) => Result | Promise<Result>,
+    look: boolean = false,
+  ): Promise<Result> {
+    queued++;
+    return new Promise((resolve, reject) => {
+      const pass = async (): Promise<void> => {
+        await Promise.all([
+          collections.load(),
+          vault.load(),
+          (look || !store.getState().ready) && lookAtPhone(),
+        ]);
+        const turn = settleNow();
+        const result = await change(turn);
+        const state = await saveAndPublish(turn);
+        setTimer(state);
+        resolve(result);
+        await bringPhoneInStep(state, turn.notices);
+      };
+      tail = tail
+        .then(pass)
+        .catch(reject)
+        .finally(() => queued--);
+    });
+  }
+
+  async function idle(): Promise<void> {
+    while (queued > 0) await tail;
+  }
+
+  return { store, run, idle };
+}

@@ -1,0 +1,80 @@
+import type { AlarmSound, PlannedNotification } from '@/types/notification';
+
+import { attempt, succeeds } from './attempt';
+import type { Clock, Notifier } from './device';
+
+export interface ScheduleRequest {
+  /** Most important first. */
+  plan: PlannedNotification[];
+  sound: AlarmSound;
+  /** Whatever else a trigger is built from. When it changes, every trigger is replaced. */
+  conditions: string;
+  /** Pending notifications that must be neither cancelled nor replaced. */
+  isProtected(id: string): boolean;
+  /** Asked between calls, so that a tap never waits behind a whole window of them. */
+  shouldYield(): boolean;
+}
+
+/** Listed does not mean armed, so a trigger this process did not create is replaced. */
+const NOT_OURS = '';
+
+/** The phone's pending notifications, changed only where they differ from the plan. */
+export class PhoneSchedule {
+  /** By id, what each was created from. */
+  pending: Map<string, string> = new Map();
+  private readonly notifier: Notifier;
+  private readonly clock: Clock;
+
+  constructor(notifier: Notifier, clock: Clock) {
+    this.notifier = notifier;
+    this.clock = clock;
+  }
+
+  async reread(): Promise<void> {
+    const ids = await attempt(() => this.notifier.pendingIds(), [...this.pending.keys()]);
+    this.pending = new Map(ids.map((id) => [id, this.pending.get(id) ?? NOT_OURS]));
+  }
+
+  /** The number of calls that failed, or null if it yielded before the end. */
+  async apply({
+    plan,
+    sound,
+    conditions,
+    isProtected,
+    shouldYield,
+  }: ScheduleRequest): Promise<number | null> {
+    const { notifier, pending } = this;
+    const wanted = new Map(plan.map((item) => [item.id, item]));
+    let failures = 0;
+
+    const cancel = async (id: string): Promise<void> => {
+      if (!pending.has(id) || isProtected(id)) return;
+      if (await succeeds(() => notifier.cancel(id))) pending.delete(id);
+      else failures++;
+    };
+
+    // Remove before adding: past its limit iOS drops notifications without a word.
+    for (const id of [...pending.keys()].filter((held) => !wanted.has(held))) {
+      if (shouldYield()) return null;
+      await cancel(id);
+    }
+
+    const shared = `${sound.soundId} ${sound.vibrate} ${conditions}`;
+    let last = plan.length - 1;
+    for (const [rank, item] of plan.entries()) {
+      const { id, at, serious, canSnooze, title, body } = item;
+      const signature = `${at} ${serious} ${canSnooze} ${title} ${body} ${shared}`;
+      const held = pending.get(id);
+      if (held === signature || (held !== undefined && isProtected(id)) || at <= this.clock.now()) continue;
+      if (shouldYield()) return null;
+
+      // What could not be cancelled still takes a slot, so the least important make room.
+      const isFull = (): boolean => held === undefined && pending.size >= notifier.limit;
+      for (; isFull() && last > rank; last--) await cancel(plan[last]?.id ?? NOT_OURS);
+      if (isFull()) continue;
+      if (await succeeds(() => notifier.schedule(item, sound))) pending.set(id, signature);
+      else failures++;
+    }
+    return failures;
+  }
+}

@@ -1,0 +1,72 @@
+import { HORIZON_DAYS } from '@/constants/limits';
+import { opening } from '@/domain/plan/alarm-notifications';
+import { firstUnscheduled, planWindow } from '@/domain/plan/window';
+import { planEnding } from '@/domain/premium/entitlement';
+import { readNotificationId } from '@/domain/rings/ids';
+import { addDays, MINUTE } from '@/domain/time/dates';
+import type { Armed } from '@/types/ring';
+
+import type { Notifier } from './device';
+import type { Coverage, EngineState } from './engine-state';
+import type { PhoneSchedule } from './phone-schedule';
+
+function protector({ unreadable, data, outlook, now, foreground }: EngineState): (id: string) => boolean {
+  const { rings } = data.alarms;
+  // The app can wake a moment before the phone delivers. Off screen, that delivery is the alarm.
+  const arriving = rings
+    .filter((ring) => !foreground && ring.state === 'ringing' && now - ring.soundsAt < MINUTE)
+    .filter((ring) => ring.snoozesUsed > 0 || ring.soundsAt === Date.parse(ring.fireAt))
+    .map((ring) => opening(ring, false).id);
+  const hasFired = (ringId: string = ''): boolean =>
+    outlook.finished.has(ringId) || rings.some(({ id }) => id === ringId);
+
+  // With data unreadable the plan may be missing alarms, so only those known to have fired are touched.
+  return (id) =>
+    arriving.includes(id) || (unreadable.length > 0 && !hasFired(readNotificationId(id)?.ringId));
+}
+
+export interface SyncResult {
+  coverage: Coverage;
+  armed: Armed[];
+}
+
+/** Plans the window and applies it. Null where that says nothing sure: it yielded, or data is unreadable. */
+export async function syncWindow(
+  state: EngineState,
+  phone: Pick<Notifier, 'limit' | 'loopsSound'>,
+  schedule: PhoneSchedule,
+  shouldYield: () => boolean,
+): Promise<SyncResult | null> {
+  const { now, outlook, access, zone } = state;
+  const { settings, alarms: log } = state.data;
+  const { notifications, upcoming } = planWindow({
+    now,
+    outlook,
+    log,
+    settings,
+    phone,
+    hour12: state.locale.hour12,
+    planEnding: planEnding(state.entitlement, zone),
+  });
+
+  const failures = await schedule.apply({
+    plan: notifications,
+    sound: { soundId: settings.soundId, vibrate: settings.vibrate },
+    conditions: `${zone.name} ${access.notifications} ${access.exactAlarms} ${access.silentMode}`,
+    isProtected: protector(state),
+    shouldYield,
+  });
+  if (failures === null || state.unreadable.length > 0) return null;
+
+  const unscheduled = firstUnscheduled(upcoming, schedule.pending);
+  const through = unscheduled ? addDays(unscheduled.date, -1) : addDays(state.today, HORIZON_DAYS - 1);
+  const canDeliver = access.notifications === 'granted' && access.exactAlarms !== false;
+  return {
+    coverage: { through, partial: unscheduled !== undefined, failed: failures > 0 },
+    armed: notifications
+      .filter(
+        ({ id, kind }) => canDeliver && (kind === 'ring' || kind === 'reminder') && schedule.pending.has(id),
+      )
+      .map(({ id, at, serious }) => ({ id, at, serious })),
+  };
+}
