@@ -1,5 +1,4 @@
-import createContextHook from '@nkzw/create-context-hook';
-import { useMemo } from 'react';
+import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 
 import type { AdBanner } from '@/services/ad-banner';
@@ -12,9 +11,13 @@ export interface AppParts {
   AdBanner?: AdBanner;
 }
 
-export const [AppPartsProvider, useAppParts] = createContextHook<AppParts, AppParts>(({ engine, AdBanner }) =>
-  useMemo(() => ({ engine, AdBanner }), [engine, AdBanner]),
-);
+export const AppPartsContext = createContext<AppParts | null>(null);
+
+export function useAppParts(): AppParts {
+  const parts = use(AppPartsContext);
+  if (!parts) throw new Error('Screens must be rendered inside SunfetchApp.');
+  return parts;
+}
 
 export function useEngine(): Engine {
   return useAppParts().engine;
