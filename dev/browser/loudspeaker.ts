@@ -3,6 +3,7 @@ import { Asset } from 'expo-asset';
 import type { SoundId } from '@/constants/sounds';
 import type { SimulatedPhone } from '@/dev/phone/phone';
 import { isAlarm } from '@/dev/phone/state';
+import { PREVIEW_MS, RISE_MS } from '@/services/native/ring-style';
 
 const FILES: Record<SoundId, number> = {
   sunrise: require('@/assets/sounds/sunrise.wav'),
@@ -11,8 +12,6 @@ const FILES: Record<SoundId, number> = {
   bugle: require('@/assets/sounds/bugle.wav'),
 };
 
-const RISE_MS = 20_000;
-const PREVIEW_MS = 4000;
 const NOTIFICATION_SOUND_MS = 29_000;
 
 interface Playback {

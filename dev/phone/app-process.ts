@@ -22,7 +22,7 @@ export class AppProcess {
   readonly id = ++processCount;
   alive = true;
   foreground = false;
-  ringing: AlarmSound | null = null;
+  ringing: { sound: AlarmSound; since: Instant } | null = null;
   readonly previews = new Set<{ soundId: SoundId }>();
   readonly awakeHolds = new Set<object>();
   readonly timers = new Set<{ dueAt: Instant; run(): void }>();

@@ -4,6 +4,7 @@ import type { STORAGE_KEYS } from '@/services/storage';
 import type { AccessTopic } from '@/types/access';
 import type { Instant } from '@/types/fields';
 import type { AlarmSound, NotificationKind } from '@/types/notification';
+import type { SeriousUse } from '@/types/serious-use';
 
 import type { InstantInput } from './clock';
 import type { DeviceCall, FailureScope, KillMoment } from './faults';
@@ -72,7 +73,7 @@ export interface PhoneControls {
   setConditions(conditions: Partial<Conditions>): Promise<void>;
   pending(): NotificationRow[];
   delivered(): NotificationRow[];
-  uses(): unknown[];
+  uses(): SeriousUse[];
   /** The text under one of the app's keys. */
   stored(name: StoredName): string | null;
   status(): PhoneStatus;

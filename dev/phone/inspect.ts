@@ -1,3 +1,4 @@
+import { RING_LIMIT_MS } from '@/services/native/ring-style';
 import type { Instant } from '@/types/fields';
 
 import type { NotificationRow, PhoneLog, PhoneStatus } from './controls';
@@ -16,13 +17,15 @@ export function triggersInOrder({ state }: System): Trigger[] {
 }
 
 export function statusOf({ system, app, isForeground }: Launcher): PhoneStatus {
-  const heard = app && (isForeground || app.device.speaker.worksInBackground);
+  const ringing = app?.process.ringing;
+  const heardOffScreen =
+    app?.device.speaker.worksInBackground && ringing && system.clock.now() < ringing.since + RING_LIMIT_MS;
   const onScreen = isForeground ? app?.process : undefined;
   return {
     now: system.clock.now(),
     zone: system.clock.zone(),
     app: isForeground ? 'foreground' : app ? 'background' : 'closed',
-    playing: heard ? app.process.ringing : null,
+    playing: ringing && (isForeground || heardOffScreen) ? ringing.sound : null,
     previewing: [...(onScreen?.previews ?? [])].at(-1) ?? null,
     keptAwake: Boolean(onScreen?.awakeHolds.size),
   };

@@ -30,7 +30,7 @@ export class Launcher {
 
   /** Runs `work` in the app, started headless if it is closed. Resolves to undefined if the app dies first. */
   run<T>(work: (engine: Engine) => T | Promise<T>): Promise<T | undefined> {
-    const { process, engine } = this.wake();
+    const { process, engine } = this.app ?? this.spawn(false);
     const finish = async (): Promise<T> => {
       const result = await work(engine);
       await engine.idle();
@@ -44,10 +44,12 @@ export class Launcher {
   }
 
   async open(): Promise<void> {
-    const app = this.wake();
+    const app = this.app ?? this.spawn(true);
     app.hasScreens = true;
-    app.process.setForeground(true);
-    await this.run((engine) => engine.start());
+    await this.run((engine) => {
+      app.process.setForeground(true);
+      return engine.start();
+    });
   }
 
   async background(): Promise<void> {
@@ -104,9 +106,9 @@ export class Launcher {
     return this.run((engine) => engine.onNotification(event));
   }
 
-  private wake(): RunningApp {
-    if (this.app) return this.app;
+  private spawn(foreground: boolean): RunningApp {
     const process = new AppProcess(this.system, { onKillFault: () => this.kill(), onChange: this.onChange });
+    process.foreground = foreground;
     const device = createDevice(this.system, process, (delivery) => void this.announce([delivery]));
     this.app = { process, device, engine: this.createEngine(device), hasScreens: false };
     return this.app;

@@ -4,6 +4,8 @@ import { MINUTE } from '@/domain/time/dates';
 import type { Device } from '@/services/device';
 import { createEngine, type Engine } from '@/services/engine';
 import { STORAGE_KEYS } from '@/services/storage';
+import { decodeStored } from '@/services/stored-format';
+import { COLLECTION_SCHEMAS } from '@/types/stored-data';
 
 import { checkedZone, toInstant } from './clock';
 import type { PhoneControls, StoredName } from './controls';
@@ -130,7 +132,7 @@ export function createPhone(options: PhoneOptions = {}): SimulatedPhone {
 
     pending: () => triggersInOrder(system).map(toRow),
     delivered: () => system.state.deliveries.map(toRow),
-    uses: () => JSON.parse(stored('uses') ?? '{}').data ?? [],
+    uses: () => decodeStored(COLLECTION_SCHEMAS.uses, stored('uses') ?? '').value ?? [],
     stored,
     status: () => statusOf(launcher),
     log: () => logOf(system),

@@ -3,9 +3,8 @@ import type * as v from 'valibot';
 import { grant } from '@/dev/store/account';
 import { encodeStored, STORAGE_KEYS } from '@/services/storage';
 import type { Product } from '@/types/entitlement';
-import type { DateOverrideSchema, ExtraAlarmSchema, SeriousDate, TimeOffSchema } from '@/types/exceptions';
-import type { RuleSchema } from '@/types/rule';
 import type { Locale, Settings } from '@/types/settings';
+import type { COLLECTION_SCHEMAS } from '@/types/stored-data';
 
 import { checkedZone, toInstant, type InstantInput } from './clock';
 import { freshState, type Conditions, type PermissionName, type PhoneState } from './state';
@@ -23,7 +22,9 @@ const COLLECTIONS = [
 
 export const US_LOCALE: Locale = { region: 'US', hour12: false, firstWeekday: 0 };
 
-export interface Setup {
+type Records = { [Name in (typeof COLLECTIONS)[number]]?: v.InferInput<(typeof COLLECTION_SCHEMAS)[Name]> };
+
+export interface Setup extends Records {
   /** Holds the clock here. Without it the clock runs, and the locale is the host's. */
   now?: InstantInput;
   /** Without it, the host's. */
@@ -36,13 +37,6 @@ export interface Setup {
   /** Starts at Onboarding, with nothing granted. */
   firstRun?: boolean;
   owns?: Product;
-  rules?: v.InferInput<typeof RuleSchema>[];
-  overrides?: v.InferInput<typeof DateOverrideSchema>[];
-  extras?: v.InferInput<typeof ExtraAlarmSchema>[];
-  seriousDates?: SeriousDate[];
-  uses?: unknown[];
-  timeOff?: v.InferInput<typeof TimeOffSchema>[];
-  workedHolidays?: unknown[];
   settings?: Partial<Settings>;
 }
 

@@ -31,7 +31,7 @@ export function createDevice(system: System, app: AppProcess, onShown: (delivery
     motion: createMotion(system, app),
     speaker: {
       worksInBackground: state.platform === 'android' && state.conditions.silentModeSupported,
-      ring: (sound) => app.call('speaker.ring', () => void (app.ringing = sound)),
+      ring: (sound) => app.call('speaker.ring', () => void (app.ringing = { sound, since: clock.now() })),
       silence: () => app.call('speaker.silence', () => void (app.ringing = null)),
       preview: (soundId) => app.hold(app.previews, { soundId }),
     },

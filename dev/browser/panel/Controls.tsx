@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 interface FieldProps<T> {
   label: string;
   value: T;
-  onChange(value: T): void;
+  onChange(value: NoInfer<T>): void;
 }
 
 export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
