@@ -69,11 +69,11 @@ function onDawnSky(cornerRadius: number, content: string): string {
 export const closeUp = (cornerRadius: number): string =>
   onDawnSky(
     cornerRadius,
-    inColour(STARS) + group('scale(1.32) translate(-14 14)', leap(inColour, glow(140, 110, 82))),
+    inColour(STARS) + group('scale(1.34) translate(-17 15)', leap(inColour, glow(140, 110, 82))),
   );
 
 /** Of an adaptive icon's 108 dp, every launcher shows the middle circle of 66. */
-const inSafeZone = (content: string): string => group(`scale(${66 / 108})`, content);
+const inSafeZone = (content: string): string => group(`scale(${65 / 108})`, content);
 
 export const ADAPTIVE = inSafeZone(leap(inColour, glow(75, 75)));
 export const MONOCHROME = inWhite((draw) => inSafeZone(leap(draw)));

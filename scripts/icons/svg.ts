@@ -27,7 +27,14 @@ const maskTone = (colour?: string): string | undefined =>
   colour && (parseInt(colour.slice(1, 3), 16) < 0xa0 ? '#000' : '#fff');
 
 const asMask: Draw = (shapes) =>
-  inColour(shapes.map((shape) => ({ ...shape, fill: maskTone(shape.fill), stroke: maskTone(shape.stroke) })));
+  inColour(
+    shapes.map((shape) => {
+      const fill = maskTone(shape.fill);
+      // Without a rim the nose would look like a bite out of the muzzle.
+      const rim = fill === '#000' && { stroke: '#fff', strokeWidth: 1.2 };
+      return { ...shape, fill, stroke: maskTone(shape.stroke), ...rim };
+    }),
+  );
 
 /** White on transparent, for the icons that Android tints itself. */
 export const inWhite = (picture: (draw: Draw) => string): string =>
