@@ -6,7 +6,7 @@ import type { Unsubscribe } from '@/services/device';
 import type { Entitlement, Product } from '@/types/entitlement';
 import type { Instant } from '@/types/fields';
 
-import { AccountSchema, billUntil, emptyAccount, entitlementOf, grant, owns } from './account';
+import { AccountSchema, billUntil, emptyAccount, entitlementOf, grant, owns, type Account } from './account';
 import { offersIn } from './prices';
 
 export const PURCHASE_OUTCOMES = ['purchased', 'pending', 'cancelled', 'failed'] as const;
