@@ -10,6 +10,8 @@ export const REPEAT_MINUTES = { min: 1, max: 10, initial: 3 } as const;
 export const ROTA_DAYS = { min: 2, max: 84 } as const;
 export const CALENDAR_YEARS = { min: 2000, max: 2099 } as const;
 export const LABEL_LENGTH = 60;
+/** Where the time picker starts. */
+export const FIRST_TIME = '06:30';
 
 export const TRIAL_USES = 3;
 

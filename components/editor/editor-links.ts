@@ -1,0 +1,15 @@
+import type { Href } from 'expo-router';
+
+import type { Source } from '@/domain/resolution/claim';
+import type { Rule } from '@/types/rule';
+
+export function ruleEditorLink({ kind, id }: Rule): Href {
+  return { pathname: kind === 'rota' ? '/rota/[id]' : '/rule/[id]', params: { id } };
+}
+
+export function sourceEditorLink(source: Source): Href {
+  if ('rule' in source) return ruleEditorLink(source.rule);
+  if (source.kind === 'override')
+    return { pathname: '/override/[date]', params: { date: source.override.date } };
+  return { pathname: source.kind === 'extra' ? '/extra/[id]' : '/time-off/[id]', params: { id: source.id } };
+}

@@ -1,0 +1,32 @@
+import { useCallback } from 'react';
+
+import type { Edit } from '@/domain/edits/edit';
+import type { EditResult } from '@/services/engine';
+import { saveConfirmation } from '@/services/save-confirmation';
+
+import { useEngine } from './engine-provider';
+import { useToast } from './toast-provider';
+
+interface SaveOptions {
+  /** Opens the toast that says when the next alarm rings, as in "Saved". Without it a success is silent. */
+  confirm?: string;
+  /** For a caller that shows the refusal itself. */
+  quietRefusal?: boolean;
+}
+
+/** Saves an edit and tells the user how it went. */
+export function useSave(): (edit: Edit, options?: SaveOptions) => Promise<EditResult> {
+  const engine = useEngine();
+  const toast = useToast();
+  return useCallback(
+    async (edit, { confirm, quietRefusal } = {}) => {
+      const before = engine.store.getState();
+      const result = await engine.edit(edit);
+      if (result.ok && confirm)
+        toast.show(`${confirm}. ${saveConfirmation(before, engine.store.getState())}`);
+      if (!result.ok && !quietRefusal) toast.show(result.message);
+      return result;
+    },
+    [engine, toast],
+  );
+}

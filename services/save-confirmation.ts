@@ -1,0 +1,17 @@
+import { displacedDate } from '@/domain/serious/displaced';
+import { formatRelativeDate, formatShortDate, formatTime, formatWait } from '@/domain/time/format';
+
+import type { EngineState } from './engine-state';
+
+/** Names the real next alarm, and any date that the edit leaves without its Serious use. */
+export function saveConfirmation(before: EngineState, after: EngineState): string {
+  const { next, now, today, locale, data, entitlement } = after;
+  if (!next) return 'No alarm is coming up.';
+  const when = `${formatRelativeDate(next.date, today)} at ${formatTime(next.time, locale.hour12)}`;
+  const nextAlarm = `Next alarm ${when}, in ${formatWait(next.at - now)}.`;
+
+  const usesAreShared =
+    !entitlement.premium && (data.seriousDates.length > 0 || data.rules.some((rule) => rule.serious));
+  const displaced = usesAreShared && displacedDate(before.outlook, after.outlook, today);
+  return displaced ? `${nextAlarm} ${formatShortDate(displaced, today)} loses its Serious use.` : nextAlarm;
+}
