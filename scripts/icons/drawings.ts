@@ -49,7 +49,7 @@ function leapingPup(draw: Draw): string {
     .join('');
 }
 
-/** The pup leaps for the sun as if it were a ball. Both fit a circle of radius 100. */
+/** The pup leaps for the sun as if it were a ball. Together they reach about 100 from the centre. */
 function leap(draw: Draw, behindSun: Shape[] = []): string {
   return (
     group('translate(38 -37) rotate(-12) scale(.62)', draw([...behindSun, ...SUN])) +
@@ -73,7 +73,7 @@ export const closeUp = (cornerRadius: number): string =>
   );
 
 /** Of an adaptive icon's 108 dp, every launcher shows the middle circle of 66. */
-const inSafeZone = (content: string): string => group(`scale(${65 / 108})`, content);
+const inSafeZone = (content: string): string => group(`scale(${63 / 108}) translate(1.5 -2)`, content);
 
 export const ADAPTIVE = inSafeZone(leap(inColour, glow(75, 75)));
 export const MONOCHROME = inWhite((draw) => inSafeZone(leap(draw)));
