@@ -65,5 +65,7 @@ export function switchOn(): void {
     if (!phone.system.clock.isHeld) void phone.tick();
   }, TICK_MS);
   setInterval(() => phone.system.clock.isHeld || redraw(), 1000);
+  // What fell due while the page was closed arrives first, as it would have for a closed app.
+  void phone.tick();
   void phone.open();
 }

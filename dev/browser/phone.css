@@ -64,7 +64,8 @@
   --on-accent: light-dark(#ffffff, #1b2170);
   color: var(--text);
   font:
-    13px/1.4 system-ui,
+    14px/1.35 Figtree_400Regular,
+    system-ui,
     sans-serif;
   font-variant-numeric: tabular-nums;
 }
@@ -81,13 +82,13 @@
 
 .system button {
   min-height: var(--target);
-  padding: 0 8px;
+  padding: 0 6px;
   border: 0;
   border-radius: 10px;
   background: var(--fill);
   color: var(--accent);
   font: inherit;
-  font-weight: 500;
+  font-family: Figtree_600SemiBold, system-ui, sans-serif;
   cursor: pointer;
 }
 
@@ -154,7 +155,7 @@
   padding: 10px 14px;
   border-radius: 14px;
   color: var(--text);
-  font-weight: 400;
+  font-family: inherit;
   text-align: start;
   overflow-wrap: anywhere;
 }

@@ -46,11 +46,15 @@ export function createDevice(system: System, app: AppProcess, onShown: (delivery
       },
     },
     locale: system.locale,
-    // Counted, so that a seeded run repeats exactly.
-    newId: () => `00000000-0000-4000-8000-${String(++state.idsIssued).padStart(12, '0')}`,
+    // Not random, so that a seeded run repeats exactly.
+    newId: () => `${hex(++state.idsIssued, 8)}-0000-4000-8000-${hex(clock.now(), 12)}`,
     billing: createBilling(system, app),
     push: standInPush,
   };
+}
+
+function hex(value: number, digits: number): string {
+  return value.toString(16).padStart(digits, '0');
 }
 
 function createKeyValueStore(

@@ -7,11 +7,12 @@ import { Actions, Choice, Section } from './Controls';
 
 export function InstallSection(): ReactElement {
   const phone = usePhone();
-  const [platform, setPlatform] = useState(phone.system.state.platform);
+  const [model, setModel] = useState(phone.system.state.platform === 'ios' ? 'iPhone' : 'Android');
+  const platform = model === 'iPhone' ? 'ios' : 'android';
   return (
     <Section title="Sample data">
-      <p className="quiet">Each wipes the phone and returns to the real time.</p>
-      <Choice label="Install on" value={platform} options={['ios', 'android']} onChange={setPlatform} />
+      <p className="quiet">Each wipes the phone and resets its clock.</p>
+      <Choice label="Install on" value={model} options={['iPhone', 'Android']} onChange={setModel} />
       <Actions
         of={{
           'Office week': () => phone.install({ ...officeWeek(), platform }),
