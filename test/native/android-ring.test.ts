@@ -1,5 +1,8 @@
 import { boot, EVENT, planned, settle, SOUND } from './native-side';
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
 function android(build) {
   const phone = boot('android', build);
   return Object.assign(phone, {
@@ -150,6 +153,15 @@ test('the player vibrates only when asked, and outlasts an unanswered ring', asy
     ['bugle', expect.any(Array), 15_000, 11 * 60_000],
     ['bugle', null, 15_000, 11 * 60_000],
   ]);
+});
+
+test("the player's time-out is put off for as long as the engine wants the ring", async () => {
+  const { speaker, stream } = await ringing();
+  stream.prolong.mockClear();
+  jest.advanceTimersByTime(30 * 60_000);
+  expect(stream.prolong).toHaveBeenCalledTimes(30);
+  await speaker.silence();
+  expect(jest.getTimerCount()).toBe(0);
 });
 
 test('ending a preview ends neither a ring nor a later preview', async () => {

@@ -72,4 +72,5 @@ test('the daily task and a clock change each refresh the schedule', async () => 
   await dailyTask();
   await phone.tasks.get('clock-change')()();
   expect(refresh).toHaveBeenCalledTimes(2);
+  expect(phone.stream.reviveJavaScript).toHaveBeenCalledTimes(1);
 });

@@ -42,6 +42,7 @@ function fakeAlarmStream(phone) {
       void phone.channels.set(id, { id, name, sound, vibration: vibration !== null, usage: 'alarm' }),
     holdOverLockScreen: jest.fn(async () => {}),
     updateLockScreen: jest.fn(async () => {}),
+    reviveJavaScript: jest.fn(async () => {}),
     status: async () => phone.status,
     openFullScreenSettings: async () => void phone.opened.push('full screen'),
   };

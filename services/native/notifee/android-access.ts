@@ -2,6 +2,7 @@ import notifee from '@notifee/react-native';
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
 
 import { alarmStream } from '@/modules/alarm-stream';
+import { attempt, succeeds } from '@/services/attempt';
 import type { Access, KeyValueStore } from '@/services/device';
 import type { AccessTopic, Permission } from '@/types/access';
 
@@ -9,7 +10,7 @@ import { alarmChannelBlocked } from './channels';
 import { exactAlarmsAllowed, notificationsAllowed } from './settings';
 
 /** Android reports "never asked" and "refused" alike, so the app remembers that it asked. */
-const ASKED_KEY = 'notifications-asked';
+const ASKED_KEY = 'sunfetch.notificationsAsked';
 const FIRST_VERSION_WITH_PROMPT = 33;
 
 /** Plain Android lets an alarm clock through its battery saving. Other makers' versions may not. */
@@ -46,7 +47,7 @@ function openSettings(topic: AccessTopic): Promise<void> {
 export function createAndroidAccess(storage: KeyValueStore): Access {
   const hasPrompt = Number(Platform.Version) >= FIRST_VERSION_WITH_PROMPT;
   // Failing storage must not keep the user from the prompt.
-  const wasAsked = (): Promise<boolean> => storage.get(ASKED_KEY).then(Boolean, () => false);
+  const wasAsked = (): Promise<boolean> => attempt(() => storage.get(ASKED_KEY).then(Boolean), false);
 
   async function readNotifications(): Promise<Permission> {
     if (await notificationsAllowed()) return (await alarmChannelBlocked()) ? 'denied' : 'granted';
@@ -59,7 +60,7 @@ export function createAndroidAccess(storage: KeyValueStore): Access {
 
     const askedBefore = await wasAsked();
     const answer = await PermissionsAndroid.request('android.permission.POST_NOTIFICATIONS');
-    await storage.set(ASKED_KEY, 'yes').catch(console.warn);
+    await succeeds(() => storage.set(ASKED_KEY, 'yes'));
     if (askedBefore && answer === 'never_ask_again') await openSettings('notifications');
   }
 

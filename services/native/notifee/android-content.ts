@@ -6,6 +6,7 @@ import {
   type Notification,
 } from '@notifee/react-native';
 
+import { COLORS } from '@/constants/colors';
 import type { AlarmSound, PlannedNotification } from '@/types/notification';
 
 import { RING_LIMIT_MS } from '../ring-style';
@@ -35,6 +36,7 @@ export function androidNotice({ id, title, body }: PlannedNotification): Notific
     android: {
       channelId: REMINDER_CHANNEL,
       smallIcon: 'notification_icon',
+      color: COLORS.light.primary,
       pressAction: { id: 'default' },
       showTimestamp: true,
       style: body ? { type: AndroidStyle.BIGTEXT, text: escapeHtml(body) } : undefined,
