@@ -7,7 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { makeStyles } from '@/hooks/theme-provider';
 import type { Action } from '@/hooks/toast-provider';
 
-/** The central round add button. It goes in a screen's `footer`. */
+/** The central round add button. A screen draws it for its `add` action. */
 export function AddButton({ label, onPress }: Action): ReactElement {
   const styles = useStyles();
   return (

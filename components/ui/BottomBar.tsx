@@ -46,5 +46,5 @@ export function BottomBar({ children, flush = false }: BottomBarProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  padded: { gap: SPACE.sm, paddingTop: SPACE.sm, paddingHorizontal: SPACE.lg },
+  padded: { gap: SPACE.sm, paddingTop: SPACE.sm, paddingHorizontal: SPACE.lg, pointerEvents: 'box-none' },
 });

@@ -1,12 +1,19 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AddButton } from '@/components/ui/AddButton';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { CONTENT_COLUMN } from '@/components/ui/layout';
 import { ScreenHeader, type ScreenHeaderProps } from '@/components/ui/ScreenHeader';
+import { ThemedStatusBar } from '@/components/ui/ThemedStatusBar';
 import { SPACE } from '@/constants/scales';
 import { makeStyles } from '@/hooks/theme-provider';
+import type { Action } from '@/hooks/toast-provider';
+
+/** Lets the last item scroll clear of the add button. */
+const ADD_CLEARANCE = 96;
 
 interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
@@ -15,6 +22,8 @@ interface ScreenProps extends ScreenHeaderProps {
   /** The main action. It stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   flushFooter?: boolean;
+  /** A round add button that floats over the body, in place of a footer. */
+  add?: Action;
   /** Fills the screen behind everything, safe areas included. */
   backdrop?: ReactNode;
   /** Turn off for a body that brings its own list. */
@@ -28,6 +37,7 @@ export function Screen({
   header,
   footer,
   flushFooter,
+  add,
   backdrop,
   scroll = true,
   scrollRef,
@@ -35,10 +45,12 @@ export function Screen({
   ...headerProps
 }: ScreenProps): ReactElement {
   const styles = useStyles();
-  const { top, left, right } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const focused = useIsFocused();
 
   return (
     <View role="main" style={styles.screen}>
+      {focused && <ThemedStatusBar />}
       {backdrop ? <View style={styles.backdrop}>{backdrop}</View> : null}
       <View style={[styles.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
         <View style={CONTENT_COLUMN}>
@@ -52,14 +64,21 @@ export function Screen({
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             style={styles.fill}
-            contentContainerStyle={[styles.body, styles.scrolling, contentStyle]}
+            contentContainerStyle={[
+              styles.body,
+              styles.scrolling,
+              add && { paddingBottom: bottom + ADD_CLEARANCE },
+              contentStyle,
+            ]}
           >
             {children}
           </ScrollView>
         ) : (
           <View style={[styles.body, styles.fill, contentStyle]}>{children}</View>
         )}
-        <BottomBar flush={flushFooter}>{footer}</BottomBar>
+        <View style={add && styles.floating}>
+          <BottomBar flush={flushFooter}>{add ? <AddButton {...add} /> : footer}</BottomBar>
+        </View>
       </View>
     </View>
   );
@@ -68,6 +87,7 @@ export function Screen({
 const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
   backdrop: { position: 'absolute', inset: 0 },
+  floating: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
   fill: { flex: 1, outlineOffset: -2 },
   body: { ...CONTENT_COLUMN, gap: SPACE.sm, paddingHorizontal: SPACE.lg },
   scrolling: { flexGrow: 1, paddingBottom: SPACE.lg },

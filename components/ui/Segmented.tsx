@@ -58,7 +58,7 @@ const useStyles = makeStyles((colors) => ({
     gap: SPACE.xs,
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
-    paddingHorizontal: SPACE.sm,
+    paddingHorizontal: SPACE.xs,
     borderRadius: TOUCH_TARGET / 2,
   },
   selected: { backgroundColor: colors.primary },

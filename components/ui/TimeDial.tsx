@@ -14,6 +14,8 @@ import { makeStyles } from '@/hooks/theme-provider';
 const TAP_SLOP = 6;
 /** How long after a finger lifts its press may still arrive. */
 const PRESS_ECHO_MS = 150;
+/** The most that twelve numbers on the inner ring can take. A finger picks the nearest, wherever it lands. */
+const INNER_MARK = 34;
 
 interface TimeDialProps {
   face: DialFace;
@@ -94,7 +96,11 @@ export function TimeDial({ face, size, value, onChange, onPicked }: TimeDialProp
               aria-current={chosen}
               accessibilityState={{ selected: chosen }}
               onPress={() => press(mark.value)}
-              style={[circleAt(handAt(face, mark.value, size), TOUCH_TARGET), chosen && styles.ink]}
+              style={[
+                circleAt(handAt(face, mark.value, size), inner ? INNER_MARK : TOUCH_TARGET),
+                inner && styles.overHand,
+                chosen && styles.ink,
+              ]}
             >
               <Text
                 variant={inner ? 'detail' : 'body'}
@@ -114,5 +120,6 @@ export function TimeDial({ face, size, value, onChange, onPicked }: TimeDialProp
 const useStyles = makeStyles((colors) => ({
   dial: { alignSelf: 'center', backgroundColor: colors.surfaceContainerHigh },
   arm: { position: 'absolute', top: 0, bottom: 0, width: 2 },
+  overHand: { backgroundColor: colors.surfaceContainerHigh },
   ink: { backgroundColor: colors.primary },
 }));

@@ -55,7 +55,7 @@ export function TimeReadout({
   return (
     <View style={styles.readout}>
       {unitButton('hour', 'Hour', hour)}
-      <Text aria-hidden variant="display" style={figures}>
+      <Text aria-hidden variant="display" style={[figures, !compact && styles.colon]}>
         :
       </Text>
       {unitButton('minute', 'Minute', minute)}
@@ -91,6 +91,7 @@ const useStyles = makeStyles((colors) => ({
   figures: { fontSize: 54, lineHeight: 62 },
   compactFigures: { fontSize: 38, lineHeight: 54 },
   unit: { alignItems: 'center', minWidth: 52, paddingHorizontal: SPACE.xs, borderRadius: RADIUS.sm },
+  colon: { marginLeft: SPACE.xs },
   active: { backgroundColor: colors.primaryContainer },
   periodTarget: {
     minWidth: TOUCH_TARGET,

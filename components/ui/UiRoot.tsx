@@ -4,7 +4,6 @@ import { Figtree_500Medium } from '@expo-google-fonts/figtree/500Medium';
 import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
 import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
 import { useFonts } from 'expo-font';
-import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
@@ -12,6 +11,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OverlayHost } from '@/components/ui/OverlayHost';
+import { ThemedStatusBar } from '@/components/ui/ThemedStatusBar';
 import { FONTS } from '@/constants/scales';
 import { makeStyles, ThemeProvider, useTheme, type ThemeMode } from '@/hooks/theme-provider';
 import { ToastProvider } from '@/hooks/toast-provider';
@@ -41,7 +41,7 @@ export function UiRoot({ mode, children }: { mode: ThemeMode; children: ReactNod
 
 function AppWindow({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -50,7 +50,7 @@ function AppWindow({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <GestureHandlerRootView style={styles.window}>
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <ThemedStatusBar />
       {/* Neither iOS nor edge-to-edge Android resizes the window for the keyboard, so the whole app makes room here.
           The keyboard covers the home bar, so the space kept for that may slide under it. */}
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.fill}>
