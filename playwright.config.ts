@@ -3,7 +3,10 @@ import path from 'node:path';
 
 import { defineConfig } from '@playwright/test';
 
-const { APP_URL, CHROMIUM, PATH = '', TEST_PORT = '8099' } = process.env;
+const APP_URL = process.env.APP_URL;
+const CHROMIUM = process.env.CHROMIUM;
+const PATH = process.env.PATH ?? '';
+const TEST_PORT = process.env.TEST_PORT ?? '8099';
 
 function findChromium(): string {
   const names = CHROMIUM ? [CHROMIUM] : ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
