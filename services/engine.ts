@@ -30,6 +30,8 @@ export interface Engine {
   act(action: RingAction): Promise<void>;
   /** Asks for motion access first, where that has not happened yet. */
   startWalking(): Promise<void>;
+  /** Leaves the "Mission complete" screen. */
+  closeMission(): void;
   requestAccess(topic: AccessTopic): Promise<void>;
   idle(): Promise<void>;
 }
@@ -119,6 +121,7 @@ export function createEngine(device: Device): Engine {
     onNotification: (event) => act(answerTo(event), true).then(loop.idle),
     edit: (edit) => loop.run((turn) => saveEdit(edit, turn)),
     act: (action) => act(action),
+    closeMission: () => loop.store.setState({ completedMission: null }),
     async startWalking() {
       if (loop.store.getState().motion === 'undetermined') await requestAccess('motion');
       await act(startWalking, true);
