@@ -1,0 +1,17 @@
+import { type AlarmCheck, alarmChecks, type CheckFix } from '@/domain/alarm-checks';
+
+import { useEngine, useEngineState } from './engine-provider';
+import { useToday } from './use-app-state';
+
+/** Problems first, the most urgent on top. */
+export function useAlarmChecks(): AlarmCheck[] {
+  const { platform } = useEngine().device;
+  const access = useEngineState((state) => state.access);
+  const coverage = useEngineState((state) => state.coverage);
+  return alarmChecks({ platform, access, coverage, today: useToday() });
+}
+
+export function useCheckFix(): (fix: CheckFix) => void {
+  const engine = useEngine();
+  return ({ topic }) => void (topic === 'scheduling' ? engine.refresh() : engine.requestAccess(topic));
+}
