@@ -36,7 +36,11 @@ export const test = base.extend<{ phone: Phone; consoleErrors: string[] }>({
   consoleErrors: [
     async ({ page }, provide) => {
       const errors: string[] = [];
-      page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+      page.on(
+        'console',
+        (message) =>
+          message.type() === 'error' && errors.push(`${message.text()} (${message.location().url})`),
+      );
       page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
       await provide(errors);
       expect(errors, 'console and page errors').toEqual([]);
