@@ -1,0 +1,145 @@
+import { deleteRule } from '@/domain/edits/rules';
+import { changeSettings } from '@/domain/edits/settings';
+import { reportStuckPedometer, snoozeRing, stopRing } from '@/domain/rings/actions';
+
+import { DAILY_SERIOUS, install, march, PLATFORMS } from '../support/phone';
+
+describe.each(PLATFORMS)('Serious Alarm on %s', (platform) => {
+  const installSerious = (setup = {}) =>
+    install({ platform, rules: [DAILY_SERIOUS], settings: { stepGoal: 50 }, ...setup });
+  const withExtra = (time: string, alwaysRegular = false) => ({
+    owns: 'lifetime',
+    extras: [{ id: 'x', date: '2027-03-02', time, alwaysRegular }],
+  });
+
+  async function walking(setup = {}) {
+    const phone = await installSerious(setup);
+    await phone.advanceTo(march(2, '06:30'));
+    await phone.startWalking();
+    return phone;
+  }
+
+  test("fires while the app is closed are charged once each, in order, across a month's end", async () => {
+    const phone = await installSerious({ now: '2027-01-26T12:00:00-05:00' });
+    await phone.kill();
+    await phone.advanceTo('2027-02-03T12:00:00-05:00');
+    await phone.restart();
+    await phone.restart();
+    const kinds = {
+      '01-27': 'trial',
+      '01-28': 'trial',
+      '01-29': 'trial',
+      '01-30': 'monthly',
+      '02-01': 'monthly',
+    };
+    expect(phone.uses()).toMatchObject(
+      Object.entries(kinds).map(([day, kind]) => ({ date: `2027-${day}`, kind })),
+    );
+    const rings = phone.delivered().filter(({ kind }) => kind === 'ring');
+    expect(rings.map(({ serious }) => serious)).toEqual([true, true, true, true, false, true, false, false]);
+  });
+
+  test('only the goal ends it, as fixed at the fire', async () => {
+    const phone = await walking();
+    const { id } = phone.rings()[0];
+    await phone.walk(30);
+    await phone.answer(stopRing(id));
+    await phone.answer(snoozeRing(id));
+    await phone.edit(deleteRule(DAILY_SERIOUS.id));
+    await phone.edit(changeSettings({ stepGoal: 2000, repeatMinutes: 10 }));
+    await phone.restart();
+    expect(phone.isPlaying()).toBe(false);
+    await phone.advanceTo(march(2, '06:33'));
+    expect(phone.isPlaying()).toBe(true);
+
+    await phone.walk(19);
+    expect(phone.rings()).toMatchObject([{ mission: { steps: 49 } }]);
+    await phone.walk(1);
+    expect([phone.state().completedMission?.id, phone.isPlaying(), phone.pending()]).toEqual([id, false, []]);
+  });
+
+  test('ten repeats stand ahead on a fixed grid while the Mission is open, for two hours', async () => {
+    const phone = await walking();
+    await phone.advanceTo(march(2, '07:31'));
+    await phone.walk(5);
+    const today = phone.pendingAt('repeat').filter((at) => at < march(3, '00:00'));
+    expect([today.length, today[0], today[9]]).toEqual([10, march(2, '07:33'), march(2, '08:00')]);
+    await phone.advanceTo(march(2, '08:30'));
+    expect([phone.history(), phone.uses().length]).toMatchObject([
+      [{ state: 'missed', end: { time: '08:30' } }],
+      1,
+    ]);
+  });
+
+  test('unanswered, it is missed when its repeats run out', async () => {
+    const phone = await installSerious();
+    await phone.advanceTo(march(2, '12:00'));
+    expect([phone.deliveredAt('repeat').length, phone.history()]).toMatchObject([
+      10,
+      [{ end: { time: '07:03' } }],
+    ]);
+  });
+
+  test('a second one joins the Mission, and the date counts once', async () => {
+    const phone = await walking(withExtra('06:31'));
+    await phone.walk(20);
+    await phone.advanceTo(march(2, '06:31'));
+    expect([phone.isPlaying(), phone.rings().length]).toEqual([true, 1]);
+    await phone.walk(30);
+    await phone.advanceTo(march(2, '12:00'));
+    expect([phone.uses(), phone.deliveredAt('repeat')]).toMatchObject([[{ kind: 'premium' }], []]);
+  });
+
+  test('stopping a regular alarm leaves the Mission running', async () => {
+    const phone = await walking(withExtra('06:31', true));
+    await phone.advanceTo(march(2, '06:31'));
+    await phone.answer(stopRing(phone.rings()[1].id));
+    expect(phone.rings()).toMatchObject([{ state: 'missionActive' }]);
+  });
+
+  test('with motion denied beforehand it is scheduled and rung as regular', async () => {
+    const phone = await installSerious();
+    await phone.setPermission('motion', false);
+    expect(phone.pending().filter(({ serious, kind }) => serious || kind === 'reminder')).toEqual([]);
+    await phone.advanceTo(march(2, '06:30'));
+    expect([phone.rings(), phone.uses()]).toMatchObject([[{ mission: null, fallback: 'denied' }], []]);
+  });
+
+  test('a missing pedometer found after the fire gives the use back', async () => {
+    const phone = await installSerious();
+    await phone.advanceTo(march(2, '06:30'));
+    expect(phone.uses()).toHaveLength(1);
+    await phone.setPedometer('absent');
+    await phone.startWalking();
+    expect([phone.rings(), phone.uses()]).toMatchObject([
+      [{ state: 'ringing', fallback: 'unavailable' }],
+      [],
+    ]);
+  });
+
+  test('the use stays spent where a Mission already ran on that date', async () => {
+    const phone = await walking(withExtra('14:00'));
+    await phone.walk(50);
+    await phone.advanceTo(march(2, '14:00'));
+    await phone.startWalking();
+    await phone.answer(reportStuckPedometer);
+    expect([phone.rings(), phone.uses().length]).toMatchObject([[{ fallback: 'unavailable' }], 1]);
+  });
+
+  test('an alarm that could not sound is not charged', async () => {
+    const phone = await installSerious();
+    await phone.setPermission('notifications', false);
+    await phone.kill();
+    await phone.advanceTo(march(2, '12:00'));
+    await phone.setPermission('notifications', true);
+    await phone.open();
+    expect([phone.history(), phone.uses()]).toMatchObject([[{ state: 'missed', sounded: 'no' }], []]);
+  });
+
+  test('setting the clock back gives nothing back', async () => {
+    const phone = await walking();
+    await phone.walk(50);
+    await phone.setClock('2027-01-01T12:00:00Z');
+    expect(phone.uses()).toMatchObject([{ date: '2027-03-02', kind: 'trial' }]);
+  });
+});
