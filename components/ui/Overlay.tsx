@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { Platform, Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,6 +18,8 @@ export interface OverlayProps {
   onClose: () => void;
   children?: ReactNode;
 }
+
+const Shown = createContext(true);
 
 interface PanelProps extends OverlayProps {
   placement: 'centre' | 'bottom';
@@ -38,10 +40,10 @@ export function Overlay({
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
   const rise = useRise();
-  if (!visible || !focused) return null;
+  if (!visible) return null;
 
   return (
-    <Portal onClose={onClose}>
+    <Portal onClose={onClose} hidden={!focused}>
       <ThemeProvider mode={scheme}>
         <Animated.View aria-hidden style={[styles.scrim, FADE_IN]}>
           <Pressable accessible={false} tabIndex={-1} onPress={() => onClose()} style={styles.outside} />
@@ -60,7 +62,7 @@ export function Overlay({
             onAccessibilityEscape={onClose}
             style={[styles.panel, panelStyle, rise]}
           >
-            {children}
+            <Shown value={focused}>{children}</Shown>
           </Animated.View>
         </View>
       </ThemeProvider>
@@ -71,7 +73,7 @@ export function Overlay({
 /** An overlay's heading, which takes the focus when it opens. */
 export function OverlayTitle({ children }: { children: string }): ReactElement {
   const styles = useStyles();
-  const ref = useOverlayFocus();
+  const ref = useOverlayFocus(useContext(Shown));
   return (
     <View
       ref={ref}

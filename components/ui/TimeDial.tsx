@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
 
 import { dialMarks, handAt, valueAt, type DialFace } from '@/components/ui/dial-geometry';
 import { circle } from '@/components/ui/layout';
@@ -15,7 +15,7 @@ const TAP_SLOP = 6;
 /** How long after a finger lifts its press may still arrive. */
 const PRESS_ECHO_MS = 150;
 /** The most that twelve numbers on the inner ring can take. A finger picks the nearest, wherever it lands. */
-const INNER_MARK = 34;
+const INNER_MARK = 32;
 
 interface TimeDialProps {
   face: DialFace;
@@ -53,6 +53,8 @@ export function TimeDial({ face, size, value, onChange, onPicked }: TimeDialProp
     .runOnJS(true)
     .minDistance(0)
     .onBegin((event) => {
+      // In a browser, Space and Enter also start gestures. Those are left to the buttons.
+      if (event.pointerType === PointerType.KEY) return;
       setFinger('down');
       pointAt(event, 5);
     })
@@ -61,7 +63,8 @@ export function TimeDial({ face, size, value, onChange, onPicked }: TimeDialProp
       setFinger('dragging');
       pointAt(event, 1);
     })
-    .onFinalize(() => {
+    .onFinalize((event) => {
+      if (event.pointerType === PointerType.KEY) return;
       setFinger('lifted');
       onPicked();
     });

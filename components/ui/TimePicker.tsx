@@ -20,6 +20,7 @@ const COMPACT_WIDTH = 330;
 const DIAL_SIZE = { oneRing: 224, twoRings: 256 };
 
 interface TimePickerProps {
+  /** Keep it in local state, so that it follows `onChange` at once. */
   value: LocalTime;
   onChange: (time: LocalTime) => void;
   /** Why the typed text is not a time, or null once it is. `value` must not be saved while there is an error. */
@@ -42,14 +43,23 @@ export function TimePicker({
   const styles = useStyles();
   const [compact, setCompact] = useState(false);
   const [unit, setUnit] = useState<TimeUnit>('hour');
-  const [typing, setTyping] = useState<{ text: string; before: LocalTime } | null>(null);
+  // The text is null until the first key, so an untouched field is empty but not wrong.
+  const [typing, setTyping] = useState<{ text: string | null; before: LocalTime } | null>(null);
+  const [lastValue, setLastValue] = useState(value);
 
-  const typed = typing && parseTime(typing.text);
+  const typed = typing && typing.text !== null ? parseTime(typing.text) : null;
   const error = typed && 'error' in typed && !off ? typed.error : null;
   const hour = Math.floor(minutesOf(value) / 60);
   const minute = minutesOf(value) % 60;
   // A 12-hour dial stays in its half of the day.
   const firstHour = hour12 && hour >= 12 ? 12 : 0;
+
+  // When something else changes the time, such as the PM button, the text follows it.
+  if (value !== lastValue) {
+    setLastValue(value);
+    const wasTyped = typed && 'time' in typed && typed.time === value;
+    if (typing && !wasTyped) setTyping({ text: typed && formatTime(value, hour12), before: value });
+  }
 
   const report = useEffectEvent(onError);
   useLayoutEffect(() => {
@@ -103,15 +113,12 @@ export function TimePicker({
           {typing ? (
             <TextField
               label="Time"
-              // Once something else changes the time, such as the PM button, the text follows it.
-              value={
-                typed && 'time' in typed && typed.time !== value ? formatTime(value, hour12) : typing.text
-              }
+              value={typing.text ?? ''}
               onChangeText={type}
               error={error}
               hint={hour12 ? 'Like 630 or 6:30 pm' : 'Like 630 or 18:30'}
               autoFocus
-              selectTextOnFocus
+              placeholder={typed ? undefined : formatTime(value, hour12)}
               autoCapitalize="none"
               autoComplete="off"
               autoCorrect={false}
@@ -131,9 +138,7 @@ export function TimePicker({
           <IconButton
             icon={typing ? Clock : Keyboard}
             label={typing ? 'Use the dial' : 'Type the time'}
-            onPress={() =>
-              typing ? showDial('hour') : setTyping({ text: formatTime(value, hour12), before: value })
-            }
+            onPress={() => (typing ? showDial('hour') : setTyping({ text: null, before: value }))}
             style={typing ? styles.besideField : styles.besideDial}
           />
         </View>

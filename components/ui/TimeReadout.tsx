@@ -46,7 +46,7 @@ export function TimeReadout({
         style={[styles.unit, active && styles.active]}
       >
         <Text variant="display" tone={active ? 'onPrimaryContainer' : 'onSurface'} style={figures}>
-          {text ?? '––'}
+          {text ?? '--'}
         </Text>
       </Touchable>
     );
@@ -91,7 +91,7 @@ const useStyles = makeStyles((colors) => ({
   figures: { fontSize: 54, lineHeight: 62 },
   compactFigures: { fontSize: 38, lineHeight: 54 },
   unit: { alignItems: 'center', minWidth: 52, paddingHorizontal: SPACE.xs, borderRadius: RADIUS.sm },
-  colon: { marginLeft: SPACE.xs },
+  colon: { marginHorizontal: SPACE.xxs },
   active: { backgroundColor: colors.primaryContainer },
   periodTarget: {
     minWidth: TOUCH_TARGET,
