@@ -11,6 +11,10 @@ interface Correction {
 
 const VACANZA = 'vacanza/holidays c382fdec (MIT)';
 
+/** Entries that fall on a working day in some year, according to a second source. */
+const disputed = (region: string, names: string[]): Correction[] =>
+  names.map((name) => ({ region, name, dayOff: false, source: 'vacanza/holidays 0.105 (MIT)' }));
+
 export const CORRECTIONS: Correction[] = [
   {
     region: 'US',
@@ -24,6 +28,18 @@ export const CORRECTIONS: Correction[] = [
   { region: 'SE', name: 'Christmas Eve', dayOff: true, source: VACANZA },
   { region: 'SE', name: 'New Year’s Eve', dayOff: true, source: VACANZA },
   { region: 'CA-ON', name: 'Easter Monday', dayOff: false, source: VACANZA },
+  ...disputed('GH', [
+    'Founders Day',
+    'Founders Day (substitute day)',
+    'New Year’s Day (substitute day)',
+    'Independence Day (substitute day)',
+    'Labour Day (substitute day)',
+    'Kwame Nkrumah Memorial Day (substitute day)',
+    'Christmas Day (substitute day)',
+    'Boxing Day (substitute day)',
+  ]),
+  ...disputed('MC', ['Saint Devota’s Day (substitute day)']),
+  ...disputed('TO', ['Emancipation Day', 'Anniversary of the Coronation of H.M. King George Tupou I']),
 ];
 
 /** These governments announce each year's dates, so nothing is computed and no other year ships. */

@@ -53,6 +53,9 @@ describe('what counts as a holiday', () => {
     ['the part day after a long holiday', 'TR', '2026-03-23'],
     ['an estimated Islamic date', 'PK', '2026-05-27'],
     ['Easter Monday in Ontario', 'CA-ON', '2030-04-22'],
+    ['a day that is no longer a holiday', 'GH', '2027-08-04'],
+    ['a disputed substitute', 'MC', '2030-01-28'],
+    ['the date that a holiday is moved from', 'TO', '2030-06-04'],
     ['an estimate that the government did not follow', 'SG', '2027-03-09'],
   ])('leaves out %s', (_, region, date) => {
     expect(holidayTable(region).inYear(Number(date.slice(0, 4)))).not.toBeNull();
