@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { MissingScreen } from '@/components/MissingScreen';
+
+export default function NotFoundRoute(): ReactElement {
+  return (
+    <MissingScreen
+      title="Nothing to fetch here"
+      text="That link doesn't lead anywhere in Sunfetch. Your alarms haven't changed."
+    />
+  );
+}
