@@ -88,8 +88,12 @@
   background: var(--fill);
   color: var(--accent);
   font: inherit;
-  font-family: Figtree_600SemiBold, system-ui, sans-serif;
   cursor: pointer;
+}
+
+.system :is(button, h2, strong) {
+  font-family: Figtree_600SemiBold, system-ui, sans-serif;
+  font-synthesis: none;
 }
 
 .system button:enabled:hover {

@@ -27,12 +27,12 @@ export function Panel(): ReactElement {
         <Section title="Delivered">
           <DeliveredList />
         </Section>
+        <PendingSection />
       </div>
       <div className="panel-column">
         <InstallSection />
         <PermissionsSection />
         <StoreSection />
-        <PendingSection />
       </div>
     </aside>
   );

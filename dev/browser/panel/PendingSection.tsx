@@ -20,7 +20,9 @@ export function PendingSection(): ReactElement {
             <li key={id} title={id}>
               {phoneTime('ccc, LLL d, t', at)}
               <small data-serious={serious}>
-                {[serious && 'Serious', kind, !armed && '(not armed)'].filter(Boolean).join(' ')}
+                {[serious && 'Serious', kind === 'followUp' ? 'follow-up' : kind, !armed && '(not armed)']
+                  .filter(Boolean)
+                  .join(' ')}
               </small>
             </li>
           ))}
