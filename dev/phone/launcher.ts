@@ -6,7 +6,7 @@ import { createDevice } from './simulated-device';
 import { freshState, isAlarm, type Delivery } from './state';
 import type { System } from './system';
 
-export interface RunningApp {
+interface RunningApp {
   process: AppProcess;
   device: Device;
   engine: Engine;
