@@ -21,7 +21,7 @@ import { useIsPremium, useOutlook, useToday } from '@/hooks/use-app-state';
 import type { LocalDate } from '@/types/fields';
 
 interface QuotaMeterProps {
-  /** The date on show, whose month's use is drawn. Without it, this month's. */
+  /** The date on show, whose month's use is drawn. Without it, or for a past date, this month's is. */
   date?: LocalDate;
 }
 
@@ -63,7 +63,7 @@ function UsesLeft({ date }: QuotaMeterProps): ReactElement {
   const outlook = useOutlook();
   const today = useToday();
   const uses = useEngineState((state) => state.data.uses);
-  const month = monthOf(date ?? today);
+  const month = monthOf(date && date > today ? date : today);
   const { trials, monthly, resetsOn } = useMemo(
     () => quotaIn(month, outlook, uses, today),
     [month, outlook, uses, today],

@@ -11,7 +11,7 @@ import { monthlyCharge, trialsLeft } from './ledger';
 /** A planned use is still left: it is spent only when its alarm rings. */
 export type UseState = 'spent' | 'planned' | 'free';
 
-export interface Quota {
+interface Quota {
   trials: UseState[];
   monthly: UseState;
   resetsOn: LocalDate;
@@ -58,8 +58,8 @@ export function quotaIn(
   };
 }
 
-/** What the ledger alone says of a date that the forecast has nothing for: that its month is used up, or null. */
-export function usedUp(uses: readonly SeriousUse[], date: LocalDate): SeriousStatus | null {
+/** What the ledger alone says of a date that the forecast has nothing for: that earlier dates took every use, or null. */
+export function usedUpBefore(uses: readonly SeriousUse[], date: LocalDate): SeriousStatus | null {
   const last = trialsLeft(uses) === 0 && monthlyCharge(uses, monthOf(date));
-  return last ? { rings: false, reason: 'noUses', takenBy: last.date } : null;
+  return last && last.date < date ? { rings: false, reason: 'noUses', takenBy: last.date } : null;
 }

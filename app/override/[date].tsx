@@ -1,0 +1,1 @@
+export { OverrideScreen as default } from '@/components/day/OverrideScreen';

@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Plus from 'lucide-react-native/icons/plus';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { type ReactElement, useState } from 'react';
+
+import { overrideLink } from '@/components/day/day-link';
+import { RemovalDialog } from '@/components/day/RemovalDialog';
+import { overrideRemoval } from '@/components/day/removals';
+import { PremiumBadge } from '@/components/ui/Badge';
+import { Group } from '@/components/ui/Group';
+import { Row } from '@/components/ui/Row';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import type { ResolvedDay } from '@/domain/resolution/resolve-day';
+import { useIsPremium } from '@/hooks/use-app-state';
+import { usePremiumGate } from '@/hooks/use-premium-gate';
+
+export function DayActions({ day: { date, winner } }: { day: ResolvedDay }): ReactElement {
+  const gate = usePremiumGate();
+  const lock = !useIsPremium() && <PremiumBadge />;
+  const [reverting, setReverting] = useState(false);
+
+  return (
+    <>
+      <SectionLabel>Just this day</SectionLabel>
+      <Group>
+        <Row
+          icon={CalendarClock}
+          title="Override this day"
+          subtitle="Another time, or OFF"
+          badge={lock}
+          onPress={() => gate('override', () => router.push(overrideLink(date)))}
+        />
+        {winner?.source.kind === 'override' && (
+          <Row icon={Undo} title="Return to the rule" chevron={false} onPress={() => setReverting(true)} />
+        )}
+      </Group>
+      <Group>
+        <Row
+          icon={Plus}
+          title="Add extra alarm"
+          subtitle="A nap or a second shift"
+          badge={lock}
+          onPress={() =>
+            gate('extra', () => router.push({ pathname: '/extra/[id]', params: { id: 'new', date } }))
+          }
+        />
+      </Group>
+      {reverting && <RemovalDialog removal={overrideRemoval(date)} onClose={() => setReverting(false)} />}
+    </>
+  );
+}

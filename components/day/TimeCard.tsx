@@ -1,0 +1,98 @@
+import { type Href, router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { TimeText } from '@/components/ui/TimeText';
+import { type ColorRole, SHIFT_COLORS } from '@/constants/colors';
+import { SPACE } from '@/constants/scales';
+import { timeOrOff } from '@/domain/day/explain';
+import type { Source } from '@/domain/resolution/claim';
+import { shiftColorName } from '@/domain/shift-color';
+import { useTheme } from '@/hooks/theme-provider';
+import { useLocale } from '@/hooks/use-app-state';
+import type { LocalTime } from '@/types/fields';
+
+const BARS: Record<Source['kind'], ColorRole> = {
+  override: 'sun',
+  timeOff: 'outline',
+  holiday: 'holiday',
+  nthWeek: 'success',
+  rota: 'outline',
+  weekday: 'primary',
+  extra: 'tertiary',
+};
+
+interface TimeCardProps {
+  /** Null is OFF. */
+  time: LocalTime | null;
+  source?: Source;
+  /** By default extras are, so that the day's own alarm stands out. */
+  small?: boolean;
+  caption: string;
+  notes?: readonly (string | null)[];
+  badge?: ReactNode;
+  link?: Href;
+  trailing?: ReactNode;
+  inactive?: boolean;
+  children?: ReactNode;
+}
+
+/** A time or OFF, with where it comes from. */
+export function TimeCard({
+  time,
+  source,
+  small = source?.kind === 'extra',
+  caption,
+  notes = [],
+  badge,
+  link,
+  children,
+  ...card
+}: TimeCardProps): ReactElement {
+  const { colors, scheme } = useTheme();
+  const { hour12 } = useLocale();
+  const shift = source && 'shift' in source ? source.shift : null;
+  const bar = shift
+    ? SHIFT_COLORS[shiftColorName(shift)][scheme].color
+    : colors[source ? BARS[source.kind] : 'outline'];
+
+  return (
+    <Card
+      testID="time-card"
+      bar={bar}
+      onPress={link ? () => router.push(link) : undefined}
+      chevron={Boolean(link) && !card.trailing}
+      {...card}
+    >
+      <View style={styles.top}>
+        {time && !small ? (
+          <TimeText time={time} hour12={hour12} />
+        ) : (
+          <Text variant={small ? 'subhead' : 'display'}>{timeOrOff(time, hour12)}</Text>
+        )}
+        {badge}
+      </View>
+      <Text variant="detail" tone="muted">
+        {caption}
+      </Text>
+      {children}
+      {notes.filter(Boolean).map((note) => (
+        <Text key={note} variant="caption" tone="muted">
+          {note}
+        </Text>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.sm,
+  },
+});

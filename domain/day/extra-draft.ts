@@ -1,0 +1,34 @@
+import * as v from 'valibot';
+
+import { HORIZON_DAYS, LABEL_LENGTH } from '@/constants/limits';
+import type { ExtraAlarm } from '@/types/exceptions';
+import { type Instant, LabelSchema } from '@/types/fields';
+
+import type { Outlook } from '../outlook';
+import type { DayAlarm, ResolvedDay } from '../resolution/resolve-day';
+import { findDays } from '../resolution/schedule';
+import { occurrenceId } from '../rings/ids';
+
+const PREVIEWED_RINGS = 3;
+
+export function labelError(label: string): string | null {
+  if (v.safeParse(LabelSchema, label).success) return null;
+  return `A label can be at most ${LABEL_LENGTH} characters. This one has ${[...label.trim()].length}.`;
+}
+
+/** The next times that an extra rings, alone or together with another alarm on its minute. */
+export function nextRingsOf(extra: ExtraAlarm, { schedule, finished }: Outlook, now: Instant): DayAlarm[] {
+  const ringsOn = (day: ResolvedDay): DayAlarm[] =>
+    day.alarms.filter(
+      (alarm) =>
+        [alarm.source, ...alarm.alsoFrom].some(({ id }) => id === extra.id) &&
+        alarm.at > now &&
+        !finished.has(occurrenceId(alarm)),
+    );
+  const search = {
+    from: extra.date ?? schedule.zone.dateAt(now),
+    within: extra.date ? 1 : HORIZON_DAYS,
+    count: PREVIEWED_RINGS,
+  };
+  return findDays(schedule, search, (day) => ringsOn(day).length > 0).flatMap(ringsOn);
+}
