@@ -1,13 +1,14 @@
 import type { ShiftColorName } from '@/constants/colors';
-import type { LocalDate } from '@/types/fields';
+import type { LocalDate, LocalMonth } from '@/types/fields';
+import type { Shift } from '@/types/rule';
 
 import { shiftName } from './describe';
 import type { Outlook } from './outlook';
 import type { Source } from './resolution/claim';
-import type { DayAlarm } from './resolution/resolve-day';
-import { occurrenceId } from './rings/ids';
+import type { ResolvedDay } from './resolution/resolve-day';
+import { isSkipped } from './rings/skipped';
 import { shiftColorName } from './shift-color';
-import { dayOfMonth, weekdayOf } from './time/dates';
+import { datesIn, dayOfMonth, weekdayOf } from './time/dates';
 import { countOf, formatCellTime, formatTime, monthName, weekdayName } from './time/format';
 
 /** What a calendar cell shows. Plain values only, so that a cell is drawn again only when one of them changes. */
@@ -29,21 +30,30 @@ export interface DaySummary {
   label: string;
 }
 
+const PAW_WORDS = { solid: 'Serious', hollow: 'set as Serious but rings as regular' };
+
+function pawOn({ forecast }: Outlook, { date, serious }: ResolvedDay): DaySummary['paw'] {
+  const status = serious ? forecast(date) : null;
+  return status && (status.rings ? 'solid' : 'hollow');
+}
+
+function shiftOn({ winner }: ResolvedDay): Shift | null {
+  return winner && 'shift' in winner.source ? winner.source.shift : null;
+}
+
 export function summarizeDay(
   outlook: Outlook,
   date: LocalDate,
   today: LocalDate,
   hour12: boolean,
 ): DaySummary {
-  const { main, alarms, winner, holiday, serious } = outlook.schedule.day(date);
-  const isSkipped = (alarm: DayAlarm): boolean =>
-    outlook.finished.get(occurrenceId(alarm))?.end?.outcome === 'skipped';
-
+  const day = outlook.schedule.day(date);
+  const { main, alarms, winner, holiday } = day;
   const source = winner?.source;
-  const shift = source && 'shift' in source ? source.shift : null;
-  const status = serious ? outlook.forecast(date) : null;
-  const skipped = main !== null && isSkipped(main);
-  const extras = alarms.filter((alarm) => alarm !== main && !isSkipped(alarm)).length;
+  const shift = shiftOn(day);
+  const paw = pawOn(outlook, day);
+  const skipped = main !== null && isSkipped(outlook, main);
+  const extras = alarms.filter((alarm) => alarm !== main && !isSkipped(outlook, alarm)).length;
 
   const words = [
     `${weekdayName(weekdayOf(date))} ${dayOfMonth(date)} ${monthName(date)}`,
@@ -52,7 +62,7 @@ export function summarizeDay(
     main ? `alarm ${formatTime(main.time, hour12)}${skipped ? ' skipped' : ''}` : 'alarm off',
     source?.kind === 'override' && 'override',
     source?.kind === 'timeOff' && 'time off',
-    status && (status.rings ? 'Serious' : 'set as Serious but rings as regular'),
+    paw && PAW_WORDS[paw],
     extras > 0 && countOf(extras, 'extra alarm'),
     // Not "today", which would give voice control two buttons of that name.
     date === today && 'current date',
@@ -65,10 +75,19 @@ export function summarizeDay(
     skipped,
     decidedBy: source?.kind ?? null,
     holiday: holiday !== null,
-    paw: status && (status.rings ? 'solid' : 'hollow'),
+    paw,
     extras,
     shiftCode: shift?.code ?? null,
     shiftColor: shift && shiftColorName(shift),
     label: words.filter(Boolean).join(', '),
+  };
+}
+
+/** The marks that the legend explains only in a month that has them. */
+export function rareMarksIn(outlook: Outlook, month: LocalMonth): { hollowPaw: boolean; shifts: Shift[] } {
+  const days = datesIn(month).map(outlook.schedule.day);
+  return {
+    hollowPaw: days.some((day) => pawOn(outlook, day) === 'hollow'),
+    shifts: [...new Set(days.flatMap((day) => shiftOn(day) ?? []))],
   };
 }

@@ -6,8 +6,8 @@ import { addMonths, datesIn, monthIndexOf, weekdayOf, yearOf } from './time/date
 /** The calendar's months are pages, numbered from 0. */
 export const LAST_PAGE = (CALENDAR_YEARS.max - CALENDAR_YEARS.min) * 12 + 11;
 
-export function pageOf(month: LocalMonth): number {
-  return (yearOf(month) - CALENDAR_YEARS.min) * 12 + monthIndexOf(month);
+export function pageOf(dateOrMonth: LocalDate | LocalMonth): number {
+  return (yearOf(dateOrMonth) - CALENDAR_YEARS.min) * 12 + monthIndexOf(dateOrMonth);
 }
 
 export function monthOnPage(page: number): LocalMonth {

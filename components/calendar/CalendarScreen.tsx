@@ -1,24 +1,29 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Row } from '@/components/ui/Row';
+import { BannerSlot } from '@/components/calendar/BannerSlot';
+import { CalendarHeader } from '@/components/calendar/CalendarHeader';
+import { MonthView } from '@/components/calendar/MonthView';
+import { NextAlarmCard } from '@/components/calendar/NextAlarmCard';
+import { Warnings } from '@/components/calendar/Warnings';
 import { Screen } from '@/components/ui/Screen';
-import { datesIn, monthOf } from '@/domain/time/dates';
-import { formatCellTime, formatShortDate } from '@/domain/time/format';
-import { useLocale, useOutlook, useToday } from '@/hooks/use-app-state';
+import { SPACE } from '@/constants/scales';
 
+/** It reads no state itself, so each part is drawn again only for what that part shows. */
 export function CalendarScreen(): ReactElement {
-  const { schedule } = useOutlook();
-  const { hour12 } = useLocale();
-  const days = datesIn(monthOf(useToday())).map(schedule.day);
   return (
-    <Screen title="Sunfetch" leading="none">
-      {days.map(({ date, main }) => (
-        <Row
-          key={date}
-          title={formatShortDate(date)}
-          value={main ? formatCellTime(main.time, hour12) : 'OFF'}
-        />
-      ))}
+    <Screen header={<CalendarHeader />} footer={<BannerSlot />} flushFooter contentStyle={styles.body}>
+      <View style={styles.cards}>
+        <NextAlarmCard />
+        <Warnings />
+      </View>
+      <MonthView />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Months slide from edge to edge.
+  body: { gap: 0, paddingHorizontal: 0, paddingBottom: 0 },
+  cards: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
+});

@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+
+import { NoticeLine } from '@/components/calendar/NoticeLine';
+import { useEngineState } from '@/hooks/engine-provider';
+import { useLocale } from '@/hooks/use-app-state';
+import { findRegion, needsSubdivision } from '@/services/regions';
+
+/** It comes and goes with the month on show, so it sits under the grid, where it cannot move the month's buttons. */
+export function HolidayNotice({ year }: { year: number }): ReactElement | null {
+  const holidays = useEngineState((state) => state.holidays);
+  const { region } = useLocale();
+  if (holidays.inYear(year)) return null;
+  const title =
+    region === null || needsSubdivision(region)
+      ? 'Choose your holiday region'
+      : `No holiday dates for ${findRegion(region) ? year : 'your region'}`;
+
+  return (
+    <NoticeLine
+      icon={Info}
+      title={title}
+      detail="No holidays are marked, so they ring as usual."
+      onPress={() => router.navigate('/settings/region')}
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import { type ReactElement, type ReactNode, useCallback, useDeferredValue } from 'react';
+import { Platform, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+
+import { CELL_TEXT_SCALE } from '@/components/calendar/cell-look';
+import { MonthGrid } from '@/components/calendar/MonthGrid';
+import type { Pager } from '@/components/calendar/use-month-pager';
+import { WeekdayNames } from '@/components/calendar/WeekdayNames';
+import { SPACE, TOUCH_TARGET } from '@/constants/scales';
+import { monthOnPage } from '@/domain/month-layout';
+import { useOutlook } from '@/hooks/use-app-state';
+import type { LocalDate } from '@/types/fields';
+
+const MOST_WEEKS = 6;
+const TALLEST_WEEK = 104;
+
+/** The month on show, between the two that a swipe pulls in. */
+export function MonthPager({ page, position, width, swiping, pan }: Pager): ReactElement {
+  const outlook = useOutlook();
+  const { fontScale } = useWindowDimensions();
+  const minHeight = MOST_WEEKS * TOUCH_TARGET * Math.min(Math.max(fontScale, 1), CELL_TEXT_SCALE);
+
+  // The neighbours follow in the background: after the first paint, an edit or a turn of the page.
+  const laterOutlook = useDeferredValue(outlook);
+  const middle = useDeferredValue<number | null>(page, null);
+  const pages = new Set(middle === null ? [page] : [middle - 1, middle, middle + 1, page]);
+
+  const openDay = useCallback(
+    (date: LocalDate) => {
+      if (!swiping.get()) router.navigate({ pathname: '/day/[date]', params: { date } });
+    },
+    [swiping],
+  );
+
+  return (
+    <>
+      <View style={styles.margins}>
+        <WeekdayNames />
+      </View>
+      <GestureDetector gesture={pan} touchAction="pan-y">
+        <View
+          collapsable={false}
+          onLayout={(event) => width.set(event.nativeEvent.layout.width)}
+          style={[styles.window, { minHeight }]}
+        >
+          {[...pages].map((each) => (
+            <Page key={each} page={each} position={position} hidden={each !== page}>
+              <MonthGrid
+                outlook={each === page ? outlook : laterOutlook}
+                month={monthOnPage(each)}
+                onShow={each === page}
+                onPressDay={openDay}
+              />
+            </Page>
+          ))}
+        </View>
+      </GestureDetector>
+    </>
+  );
+}
+
+interface PageProps {
+  page: number;
+  position: SharedValue<number>;
+  hidden: boolean;
+  children: ReactNode;
+}
+
+function Page({ page, position, hidden, children }: PageProps): ReactElement {
+  const place = useAnimatedStyle(() => ({
+    transform: [{ translateX: `${(page - position.get()) * 100}%` }],
+  }));
+  return (
+    <Animated.View aria-hidden={hidden} style={[styles.page, styles.margins, place]}>
+      {children}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: {
+    flexGrow: 1,
+    maxHeight: MOST_WEEKS * TALLEST_WEEK,
+    // A browser scrolls what is merely hidden, to show a cell that takes the focus while it slides in.
+    overflow: Platform.select({ web: 'clip', default: 'hidden' }) as ViewStyle['overflow'],
+  },
+  page: { position: 'absolute', inset: 0 },
+  margins: { paddingHorizontal: SPACE.sm },
+});

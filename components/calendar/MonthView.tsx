@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { HolidayNotice } from '@/components/calendar/HolidayNotice';
+import { Legend } from '@/components/calendar/Legend';
+import { MonthHeader } from '@/components/calendar/MonthHeader';
+import { MonthPager } from '@/components/calendar/MonthPager';
+import { useIsNarrow } from '@/components/calendar/use-is-narrow';
+import { useMonthPager } from '@/components/calendar/use-month-pager';
+import { SPACE } from '@/constants/scales';
+import { monthOnPage, pageOf } from '@/domain/month-layout';
+import { yearOf } from '@/domain/time/dates';
+import { useToday } from '@/hooks/use-app-state';
+
+/** Everything that changes with the month on show. */
+export function MonthView(): ReactElement {
+  const today = useToday();
+  const narrow = useIsNarrow();
+  const pager = useMonthPager();
+  const month = monthOnPage(pager.page);
+
+  return (
+    <>
+      <View style={[styles.header, !narrow && styles.roomy]}>
+        <MonthHeader
+          month={month}
+          onChange={(next) => pager.turnTo(pageOf(next))}
+          onToday={() => pager.turnTo(pageOf(today))}
+        />
+      </View>
+      <MonthPager {...pager} />
+      <View style={styles.notice}>
+        <HolidayNotice year={yearOf(month)} />
+      </View>
+      <Legend month={month} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingLeft: SPACE.lg, paddingRight: SPACE.sm },
+  roomy: { paddingTop: SPACE.sm, paddingBottom: SPACE.xs },
+  notice: { paddingHorizontal: SPACE.lg },
+});

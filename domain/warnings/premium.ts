@@ -1,0 +1,103 @@
+import { memoizeOne } from 'memoize-one';
+
+import type { Instant, LocalDate } from '@/types/fields';
+
+import { joinWithAnd } from '../lists';
+import { planEnding } from '../premium/entitlement';
+import { type LapseChange, lapseChanges, type PlainAlarm } from '../premium/lapse-changes';
+import { rotaGraceEnd } from '../resolution/rule-book';
+import { rulesOfKind } from '../resolution/rules-of-kind';
+import { formatLongDate, formatMonthDay, formatShortDate, formatTime } from '../time/format';
+import type { Warning, WarningInput } from './warning';
+
+const DATES_LISTED = 14;
+const DATES_NAMED = 3;
+
+/** It may resolve a year twice over, which is too much to repeat each minute. */
+const changesAfter = memoizeOne(
+  (input: WarningInput, lapsesAt: Instant) => lapseChanges(input, lapsesAt, DATES_LISTED + 1),
+  ([a, aLapsesAt], [b, bLapsesAt]) =>
+    a.outlook === b.outlook && a.today === b.today && aLapsesAt === bLapsesAt,
+);
+
+function describeChange({ withPremium, withoutPremium }: LapseChange, hour12: boolean): string {
+  const describe = (alarms: PlainAlarm[]): string =>
+    joinWithAnd(
+      alarms.map(({ time, serious }) => `${serious ? 'Serious ' : ''}${formatTime(time, hour12)}`),
+    ) || 'OFF';
+  return `${describe(withoutPremium)} instead of ${describe(withPremium)}`;
+}
+
+function listed(changes: LapseChange[], { today, locale }: WarningInput): Warning['changes'] {
+  if (changes.length === 0) return undefined;
+  const dates = changes.slice(0, DATES_LISTED).map((change) => ({
+    date: formatShortDate(change.date, today),
+    change: describeChange(change, locale.hour12),
+  }));
+  return { dates, more: changes.length > DATES_LISTED };
+}
+
+/** The last date of grace, while a rota is ringing on it that would otherwise go on. */
+function rotaCutOff({ data, entitlement, zone, today }: WarningInput): LocalDate | null {
+  const last = rotaGraceEnd(entitlement, zone);
+  if (!last || last < today) return null;
+  const isCutShort = rulesOfKind(data.rules, 'rota').some(
+    ({ enabled, startDate, endDate }) => enabled && startDate <= last && (endDate === null || endDate > last),
+  );
+  return isCutShort ? last : null;
+}
+
+/** Says once that Premium has ended. After that it warns only of a rota, for as long as that still rings. */
+export function lapseWarning(input: WarningInput): Warning | null {
+  const { premium, lapsedAt } = input.entitlement;
+  if (premium || !lapsedAt) return null;
+  const cutOff = rotaCutOff(input);
+
+  if (input.data.settings.lapseSeen === lapsedAt) {
+    if (!cutOff) return null;
+    return {
+      topic: 'rotaGrace',
+      level: 'warning',
+      title: `Your rota stops ringing after ${formatShortDate(cutOff, input.today)}`,
+      text: 'Renew Premium to keep it, or set weekday rules for your shifts.',
+      remedy: 'renew',
+    };
+  }
+
+  const changes = changesAfter(input, Date.parse(lapsedAt));
+  const [first] = changes;
+  const text = first
+    ? `The first alarm to change is on ${formatLongDate(first.date)}: ${describeChange(first, input.locale.hour12)}.`
+    : 'None of your alarms change.';
+  return {
+    topic: 'lapsed',
+    level: first ? 'warning' : 'info',
+    title: 'Premium has ended',
+    text: cutOff ? `${text} Your rota rings through ${formatMonthDay(cutOff, input.today)}.` : text,
+    remedy: 'renew',
+    dismissal: 'lapse',
+    changes: listed(changes, input),
+  };
+}
+
+export function planEndingWarning(input: WarningInput): Warning | null {
+  const ending = planEnding(input.entitlement, input.zone);
+  if (!ending || input.now < ending.warnAt) return null;
+
+  const changes = changesAfter(input, ending.at);
+  const dates = changes.slice(0, DATES_NAMED).map(({ date }) => formatMonthDay(date, input.today));
+  if (changes.length > DATES_NAMED) dates.push('later dates');
+  return {
+    topic: 'planEnding',
+    level: dates.length > 0 ? 'warning' : 'info',
+    // Offline, Premium outlasts its date.
+    title:
+      ending.date < input.today
+        ? 'Premium is about to end'
+        : `Premium ends on ${formatLongDate(ending.date)}`,
+    text:
+      dates.length > 0 ? `Alarms will change on ${joinWithAnd(dates)}.` : 'None of your alarms will change.',
+    remedy: 'renew',
+    changes: listed(changes, input),
+  };
+}
