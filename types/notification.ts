@@ -2,8 +2,13 @@ import type { SoundId } from '@/constants/sounds';
 
 import type { Instant } from './fields';
 
-/** The first four are alarms; a reminder or a notice is an ordinary notification. */
-export type NotificationKind = 'ring' | 'followUp' | 'snooze' | 'repeat' | 'reminder' | 'notice';
+export type AlarmKind = 'ring' | 'followUp' | 'snooze' | 'repeat';
+export type NotificationKind = AlarmKind | 'reminder' | 'notice';
+
+/** A reminder or a notice is an ordinary notification. */
+export function isAlarm({ kind }: { kind: NotificationKind }): boolean {
+  return kind !== 'reminder' && kind !== 'notice';
+}
 
 export interface PlannedNotification {
   /** Deterministic, so the same id replaces the same trigger. */

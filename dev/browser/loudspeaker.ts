@@ -1,9 +1,9 @@
 import { Asset } from 'expo-asset';
 
+import { PREVIEW_MS, RISE_MS } from '@/constants/ring-style';
 import type { SoundId } from '@/constants/sounds';
 import type { SimulatedPhone } from '@/dev/phone/phone';
-import { isAlarm } from '@/dev/phone/state';
-import { PREVIEW_MS, RISE_MS } from '@/services/native/ring-style';
+import { isAlarm } from '@/types/notification';
 
 const FILES: Record<SoundId, number> = {
   sunrise: require('@/assets/sounds/sunrise.wav'),

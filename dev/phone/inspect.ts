@@ -1,9 +1,10 @@
-import { RING_LIMIT_MS } from '@/services/native/ring-style';
+import { RING_LIMIT_MS } from '@/constants/ring-style';
 import type { Instant } from '@/types/fields';
+import { isAlarm } from '@/types/notification';
 
 import type { NotificationRow, PhoneLog, PhoneStatus } from './controls';
 import type { Launcher } from './launcher';
-import { isAlarm, type Delivery, type Trigger } from './state';
+import { type Delivery, type Trigger } from './state';
 import type { System } from './system';
 
 export function toRow({ id, at, kind, serious }: Trigger | Delivery): NotificationRow {

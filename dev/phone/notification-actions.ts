@@ -1,6 +1,7 @@
 import type { NotificationEvent } from '@/services/device';
+import { isAlarm } from '@/types/notification';
 
-import { isAlarm, type Delivery } from './state';
+import { type Delivery } from './state';
 
 type Action = NotificationEvent['action'];
 

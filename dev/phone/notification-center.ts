@@ -2,10 +2,10 @@ import { IANAZone } from 'luxon';
 
 import { MINUTE } from '@/domain/time/dates';
 import type { Instant } from '@/types/fields';
-import type { AlarmSound, PlannedNotification } from '@/types/notification';
+import { isAlarm, type AlarmSound, type PlannedNotification } from '@/types/notification';
 
 import type { PhoneClock } from './clock';
-import { isAlarm, type Delivery, type PhoneState } from './state';
+import { type Delivery, type PhoneState } from './state';
 
 const PENDING_LIMIT = { ios: 64, android: 50 };
 const DISPLAYED_LIMIT = 100;

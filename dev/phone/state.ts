@@ -2,16 +2,13 @@ import { IANAZone } from 'luxon';
 import * as v from 'valibot';
 
 import { SOUND_IDS } from '@/constants/sounds';
-import type { NotificationKind } from '@/types/notification';
-
-const ALARM_KINDS = ['ring', 'followUp', 'snooze', 'repeat'] as const;
 
 const PermissionSchema = v.picklist(['granted', 'denied', 'undetermined']);
 
 const notificationFields = {
   id: v.string(),
   at: v.number(),
-  kind: v.picklist([...ALARM_KINDS, 'reminder', 'notice']),
+  kind: v.picklist(['ring', 'followUp', 'snooze', 'repeat', 'reminder', 'notice']),
   serious: v.boolean(),
   canSnooze: v.boolean(),
   title: v.string(),
@@ -77,8 +74,4 @@ export type PermissionName = keyof PhoneState['permissions'];
 
 export function freshState(): PhoneState {
   return v.parse(PhoneStateSchema, {});
-}
-
-export function isAlarm({ kind }: { kind: NotificationKind }): boolean {
-  return ALARM_KINDS.some((alarmKind) => alarmKind === kind);
 }

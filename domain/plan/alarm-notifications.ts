@@ -1,8 +1,8 @@
 import type { Instant } from '@/types/fields';
-import type { PlannedNotification } from '@/types/notification';
+import type { AlarmKind, PlannedNotification } from '@/types/notification';
 import type { Ring, SeriousRing } from '@/types/ring';
 
-import { type AlarmKind, alarmNotificationId } from '../rings/ids';
+import { alarmNotificationId } from '../rings/ids';
 import { currentRepeat, missionDeadline, repeatInstant } from '../rings/mission';
 import { snoozesLeft } from '../rings/ring';
 import { MINUTE } from '../time/dates';

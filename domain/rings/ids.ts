@@ -1,5 +1,5 @@
 import type { LocalDate, LocalTime } from '@/types/fields';
-import type { NotificationKind } from '@/types/notification';
+import type { AlarmKind } from '@/types/notification';
 
 import type { DayAlarm } from '../resolution/resolve-day';
 
@@ -9,8 +9,6 @@ export const TEST_SOURCE = 'test-alarm';
 export function occurrenceId(alarm: Pick<DayAlarm, 'date' | 'setTime'> & { source: { id: string } }): string {
   return `${alarm.date}T${alarm.setTime}~${alarm.source.id}`;
 }
-
-export type AlarmKind = Exclude<NotificationKind, 'reminder' | 'notice'>;
 
 export function alarmNotificationId(ringId: string, kind: AlarmKind, number: number | string = 0): string {
   return `${ringId}|${kind}|${number}`;

@@ -1,8 +1,8 @@
+import { PREVIEW_MS, RING_LIMIT_MS, RISE_MS, VIBRATION } from '@/constants/ring-style';
 import type { AlarmStream } from '@/modules/alarm-stream';
 import type { Speaker } from '@/services/device';
 
 import { handSoundToPlayer } from './notifee/ring-service';
-import { PREVIEW_MS, RING_LIMIT_MS, RISE_MS, VIBRATION } from './ring-style';
 
 const HEARTBEAT_MS = 60_000;
 

@@ -2,10 +2,9 @@ import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-aud
 import { Paths } from 'expo-file-system';
 import { Platform, Vibration } from 'react-native';
 
+import { PREVIEW_MS, RISE_MS, VIBRATION } from '@/constants/ring-style';
 import type { SoundId } from '@/constants/sounds';
 import type { Speaker, Unsubscribe } from '@/services/device';
-
-import { PREVIEW_MS, RISE_MS, VIBRATION } from './ring-style';
 
 const FIRST_VOLUME = 0.25;
 const RISE_STEPS = 30;

@@ -7,9 +7,9 @@ import {
 } from '@notifee/react-native';
 
 import { COLORS } from '@/constants/colors';
+import { RING_LIMIT_MS } from '@/constants/ring-style';
 import type { AlarmSound, PlannedNotification } from '@/types/notification';
 
-import { RING_LIMIT_MS } from '../ring-style';
 import { BUTTON_SETS, BUTTON_TITLES, buttonSetOf } from './buttons';
 import { alarmChannel, QUIET_CHANNEL, REMINDER_CHANNEL } from './channels';
 

@@ -2,11 +2,11 @@ import { AlarmType } from '@notifee/react-native';
 
 import { alarmStream } from '@/modules/alarm-stream';
 import type { Notifier } from '@/services/device';
-import type { AlarmSound, PlannedNotification } from '@/types/notification';
+import { isAlarm, type AlarmSound, type PlannedNotification } from '@/types/notification';
 
 import { androidAlarm, androidNotice } from './android-content';
 import { alarmChannel, createChannels } from './channels';
-import { isAlarm, notifeeCalls, type Prepared } from './notifier';
+import { notifeeCalls, type Prepared } from './notifier';
 import { removeDisplayed, serviceHolderId } from './ring-service';
 import { exactAlarmsAllowed } from './settings';
 

@@ -1,10 +1,9 @@
 import notifee, { AndroidImportance } from '@notifee/react-native';
 
+import { VIBRATION } from '@/constants/ring-style';
 import { SOUNDS } from '@/constants/sounds';
 import { alarmStream } from '@/modules/alarm-stream';
 import type { AlarmSound } from '@/types/notification';
-
-import { VIBRATION } from '../ring-style';
 
 // Android fixes a channel's sound and vibration when it is made, so changing either takes a new id.
 export const REMINDER_CHANNEL = 'reminders-v1';

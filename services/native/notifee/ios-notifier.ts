@@ -1,10 +1,10 @@
 import notifee, { type NotificationIOS } from '@notifee/react-native';
 
 import type { Notifier } from '@/services/device';
-import type { AlarmSound, PlannedNotification } from '@/types/notification';
+import { isAlarm, type AlarmSound, type PlannedNotification } from '@/types/notification';
 
 import { buttonSetOf, iosCategories } from './buttons';
-import { isAlarm, notifeeCalls, type Prepared } from './notifier';
+import { notifeeCalls, type Prepared } from './notifier';
 import { criticalAlertsAllowed } from './settings';
 
 function alarmOptions(planned: PlannedNotification, sound: AlarmSound, critical: boolean): NotificationIOS {

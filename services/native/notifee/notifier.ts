@@ -8,10 +8,6 @@ export interface Prepared {
   alarmManager?: TimestampTrigger['alarmManager'];
 }
 
-export function isAlarm({ kind }: PlannedNotification): boolean {
-  return kind !== 'reminder' && kind !== 'notice';
-}
-
 /** The calls that are the same on both platforms. `prepare` also registers whatever the notification names. */
 export function notifeeCalls(
   prepare: (planned: PlannedNotification, sound: AlarmSound, scheduled: boolean) => Promise<Prepared>,

@@ -1,4 +1,4 @@
-import { RING_MINUTES } from '@/constants/limits';
+import { RING_MINUTES } from './limits';
 
 /** Pause, buzz, in milliseconds. */
 export const VIBRATION = [600, 800];
