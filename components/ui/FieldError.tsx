@@ -12,7 +12,7 @@ export function FieldError({ message, id }: { message?: string | null; id?: stri
   useAnnouncement(message);
   if (!message) return null;
   return (
-    <View id={id} role="alert" aria-live="polite" style={styles.error}>
+    <View id={id} role="alert" accessible aria-live="polite" style={styles.error}>
       <Icon icon={CircleAlert} size={18} tone="error" />
       <Text variant="detail" weight="medium" tone="error" style={styles.message}>
         {message}

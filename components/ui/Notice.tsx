@@ -52,7 +52,12 @@ export function Notice({
       <View style={styles.main}>
         <Icon icon={icon ?? look.icon} tone={look.accent} />
         <View style={styles.body}>
-          <View role={kind === 'error' ? 'alert' : 'status'} aria-live="polite" style={styles.words}>
+          <View
+            role={kind === 'error' ? 'alert' : 'status'}
+            accessible
+            aria-live="polite"
+            style={styles.words}
+          >
             {title ? (
               <Text variant="label" tone={look.text}>
                 {title}

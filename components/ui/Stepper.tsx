@@ -59,9 +59,11 @@ export function Stepper({
             disabled={value <= min}
             onPress={() => change(value - step)}
           />
-          <Text aria-live="polite" weight="semibold" align="center" style={styles.value}>
-            {format(dragged ?? value)}
-          </Text>
+          <View accessible aria-live="polite" style={styles.value}>
+            <Text weight="semibold" align="center">
+              {format(dragged ?? value)}
+            </Text>
+          </View>
           <IconButton
             icon={Plus}
             label={`Increase ${content.title}`}
