@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { NoticeLine } from '@/components/calendar/NoticeLine';
+import { SPACE } from '@/constants/scales';
 import { useEngineState } from '@/hooks/engine-provider';
 import { useLocale } from '@/hooks/use-app-state';
 import { findRegion, needsSubdivision } from '@/services/regions';
@@ -18,11 +20,15 @@ export function HolidayNotice({ year }: { year: number }): ReactElement | null {
       : `No holiday dates for ${findRegion(region) ? year : 'your region'}`;
 
   return (
-    <NoticeLine
-      icon={Info}
-      title={title}
-      detail="No holidays are marked, so they ring as usual."
-      onPress={() => router.navigate('/settings/region')}
-    />
+    <View style={styles.notice}>
+      <NoticeLine
+        icon={Info}
+        title={title}
+        detail="Holidays ring like any other day."
+        onPress={() => router.navigate('/settings/region')}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ notice: { paddingTop: SPACE.sm, paddingHorizontal: SPACE.lg } });

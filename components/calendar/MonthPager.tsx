@@ -9,18 +9,18 @@ import { MonthGrid } from '@/components/calendar/MonthGrid';
 import type { Pager } from '@/components/calendar/use-month-pager';
 import { WeekdayNames } from '@/components/calendar/WeekdayNames';
 import { SPACE, TOUCH_TARGET } from '@/constants/scales';
-import { monthOnPage } from '@/domain/month-layout';
-import { useOutlook } from '@/hooks/use-app-state';
+import { monthOnPage, weeksOf } from '@/domain/month-layout';
+import { useLocale, useOutlook } from '@/hooks/use-app-state';
 import type { LocalDate } from '@/types/fields';
 
-const MOST_WEEKS = 6;
-const TALLEST_WEEK = 104;
+const TALLEST_MONTH = 624;
 
 /** The month on show, between the two that a swipe pulls in. */
 export function MonthPager({ page, position, width, swiping, pan }: Pager): ReactElement {
   const outlook = useOutlook();
   const { fontScale } = useWindowDimensions();
-  const minHeight = MOST_WEEKS * TOUCH_TARGET * Math.min(Math.max(fontScale, 1), CELL_TEXT_SCALE);
+  const weeks = weeksOf(monthOnPage(page), useLocale().firstWeekday).length;
+  const minHeight = weeks * TOUCH_TARGET * Math.min(Math.max(fontScale, 1), CELL_TEXT_SCALE);
 
   // The neighbours follow in the background: after the first paint, an edit or a turn of the page.
   const laterOutlook = useDeferredValue(outlook);
@@ -82,7 +82,7 @@ function Page({ page, position, hidden, children }: PageProps): ReactElement {
 const styles = StyleSheet.create({
   window: {
     flexGrow: 1,
-    maxHeight: MOST_WEEKS * TALLEST_WEEK,
+    maxHeight: TALLEST_MONTH,
     // A browser scrolls what is merely hidden, to show a cell that takes the focus while it slides in.
     overflow: Platform.select({ web: 'clip', default: 'hidden' }) as ViewStyle['overflow'],
   },

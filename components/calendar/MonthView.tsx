@@ -29,9 +29,7 @@ export function MonthView(): ReactElement {
         />
       </View>
       <MonthPager {...pager} />
-      <View style={styles.notice}>
-        <HolidayNotice year={yearOf(month)} />
-      </View>
+      <HolidayNotice year={yearOf(month)} />
       <Legend month={month} />
     </>
   );
@@ -40,5 +38,4 @@ export function MonthView(): ReactElement {
 const styles = StyleSheet.create({
   header: { paddingLeft: SPACE.lg, paddingRight: SPACE.sm },
   roomy: { paddingTop: SPACE.sm, paddingBottom: SPACE.xs },
-  notice: { paddingHorizontal: SPACE.lg },
 });

@@ -12,7 +12,7 @@ import { comingUp, type Countdown } from '@/domain/coming-up';
 import { useEngineState } from '@/hooks/engine-provider';
 
 const RESTING = {
-  noRules: { title: 'No alarms yet', text: 'Set your week once, and every morning is taken care of.' },
+  noRules: { title: 'No alarms yet', text: 'Set your week once, and the pup does the rest.' },
   allOff: { title: 'No alarm coming up', text: 'Every day ahead is OFF. Change a rule to be woken again.' },
 };
 

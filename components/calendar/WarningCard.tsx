@@ -13,7 +13,7 @@ const REMEDIES: Record<Remedy, { label: string; route?: Href }> = {
   retry: { label: 'Retry' },
   checkRules: { label: 'Review alarms', route: '/rules' },
   alarmCheck: { label: 'Open Alarm check', route: '/alarm-check' },
-  renew: { label: 'Renew Premium', route: '/premium' },
+  renew: { label: 'Renew', route: '/premium' },
 };
 
 interface WarningCardProps {

@@ -47,7 +47,7 @@ export function cellLook(summary: DaySummary, colors: Colors, scheme: Scheme): C
 
 /** The largest type in which a time such as "10:30p" fits across a cell. */
 export function largestTimeSize(time: string, narrow: boolean): number {
-  const room = narrow ? 40 : 45;
+  const room = narrow ? 38 : 43;
   // Figures are tabular, and the colon is about half of one.
   return Math.floor((2 * room) / (0.6 * (time.length - 0.5))) / 2;
 }

@@ -21,11 +21,14 @@ const changesAfter = memoizeOne(
 );
 
 function describeChange({ withPremium, withoutPremium }: LapseChange, hour12: boolean): string {
-  const describe = (alarms: PlainAlarm[]): string =>
-    joinWithAnd(
-      alarms.map(({ time, serious }) => `${serious ? 'Serious ' : ''}${formatTime(time, hour12)}`),
-    ) || 'OFF';
-  return `${describe(withoutPremium)} instead of ${describe(withPremium)}`;
+  const timesOf = (alarms: PlainAlarm[]): string =>
+    joinWithAnd(alarms.map(({ time }) => formatTime(time, hour12))) || 'OFF';
+  const isSerious = (alarms: PlainAlarm[]): boolean => alarms.some(({ serious }) => serious);
+
+  const [before, after] = [timesOf(withPremium), timesOf(withoutPremium)];
+  const times = before === after ? after : `${after} instead of ${before}`;
+  if (withoutPremium.length === 0 || isSerious(withPremium) === isSerious(withoutPremium)) return times;
+  return `${times}, ${isSerious(withoutPremium) ? 'now' : 'no longer'} Serious`;
 }
 
 function listed(changes: LapseChange[], { today, locale }: WarningInput): Warning['changes'] {
@@ -67,7 +70,7 @@ export function lapseWarning(input: WarningInput): Warning | null {
   const changes = changesAfter(input, Date.parse(lapsedAt));
   const [first] = changes;
   const text = first
-    ? `The first alarm to change is on ${formatLongDate(first.date)}: ${describeChange(first, input.locale.hour12)}.`
+    ? `The first alarm to change is on ${formatLongDate(first.date)}.`
     : 'None of your alarms change.';
   return {
     topic: 'lapsed',
