@@ -1,11 +1,13 @@
 import { type ReactElement, useMemo } from 'react';
 
 import { AlarmCard } from '@/components/day/AlarmCard';
+import { Footnote } from '@/components/day/Footnote';
 import { OffCard } from '@/components/day/OffCard';
 import { RingCard } from '@/components/day/RingCard';
 import { ShortList } from '@/components/day/ShortList';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { dayEntries } from '@/domain/day/entries';
+import { silencedExtrasNote } from '@/domain/day/explain';
 import type { ResolvedDay } from '@/domain/resolution/resolve-day';
 import { useEngineState } from '@/hooks/engine-provider';
 
@@ -13,6 +15,7 @@ import { useEngineState } from '@/hooks/engine-provider';
 export function AlarmsSection({ day, past }: { day: ResolvedDay; past: boolean }): ReactElement {
   const history = useEngineState((state) => state.data.history);
   const underWay = useEngineState((state) => state.data.alarms.rings);
+  const silenced = useEngineState((state) => silencedExtrasNote(day, state.data.extras));
   const { recorded, planned } = useMemo(
     () => dayEntries(day, history.concat(underWay)),
     [day, history, underWay],
@@ -37,6 +40,7 @@ export function AlarmsSection({ day, past }: { day: ResolvedDay; past: boolean }
         isPinned={({ source }) => source === day.main?.source}
         render={(entry) => <AlarmCard key={entry.source.id} entry={entry} past={past} />}
       />
+      {silenced && <Footnote>{silenced}</Footnote>}
     </>
   );
 }

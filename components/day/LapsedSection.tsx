@@ -39,7 +39,7 @@ export function LapsedSection({ day }: { day: ResolvedDay }): ReactElement | nul
         time={time}
         source={source}
         caption={sourceLine(source)}
-        notes={['Inactive until you renew Premium.']}
+        notes={['Inactive without Premium.']}
         link={sourceEditorLink(source)}
         trailing={
           removal && <IconButton icon={Trash} label={removal.label} onPress={() => setRemoving(removal)} />

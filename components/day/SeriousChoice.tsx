@@ -45,9 +45,9 @@ export function SeriousChoice({ draft, edit, onChange }: SeriousChoiceProps): Re
           <Segmented
             label="Serious Alarm"
             options={[
-              { value: null, label: draft.shiftCode ? 'As the shift' : 'As usual' },
-              { value: true, label: 'Serious' },
-              { value: false, label: 'Regular' },
+              { value: null, label: draft.shiftCode ? 'As the shift' : 'As the rule' },
+              { value: true, label: 'Serious on' },
+              { value: false, label: 'Serious off' },
             ]}
             value={draft.serious}
             onChange={(serious) => (serious ? turnOn() : onChange(serious))}

@@ -1,8 +1,10 @@
 import { type Href, router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TimeText } from '@/components/ui/TimeText';
 import { type ColorRole, SHIFT_COLORS } from '@/constants/colors';
@@ -59,20 +61,17 @@ export function TimeCard({
     : colors[source ? BARS[source.kind] : 'outline'];
 
   return (
-    <Card
-      testID="time-card"
-      bar={bar}
-      onPress={link ? () => router.push(link) : undefined}
-      chevron={Boolean(link) && !card.trailing}
-      {...card}
-    >
+    <Card testID="time-card" bar={bar} onPress={link ? () => router.push(link) : undefined} {...card}>
       <View style={styles.top}>
-        {time && !small ? (
-          <TimeText time={time} hour12={hour12} />
-        ) : (
-          <Text variant={small ? 'subhead' : 'display'}>{timeOrOff(time, hour12)}</Text>
-        )}
-        {badge}
+        <View style={styles.headline}>
+          {time && !small ? (
+            <TimeText time={time} hour12={hour12} />
+          ) : (
+            <Text variant={small ? 'subhead' : 'display'}>{timeOrOff(time, hour12)}</Text>
+          )}
+          {badge}
+        </View>
+        {link && !card.trailing ? <Icon icon={ChevronRight} /> : null}
       </View>
       <Text variant="detail" tone="muted">
         {caption}
@@ -88,7 +87,9 @@ export function TimeCard({
 }
 
 const styles = StyleSheet.create({
-  top: {
+  top: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  headline: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

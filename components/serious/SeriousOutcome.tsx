@@ -7,6 +7,7 @@ import { HollowPaw } from '@/components/serious/HollowPaw';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { Outlook } from '@/domain/outlook';
+import { planEnding } from '@/domain/premium/entitlement';
 import { displacedDate } from '@/domain/serious/displaced';
 import type { MotionBlock } from '@/domain/serious/motion';
 import type { SeriousDay } from '@/domain/serious/quota';
@@ -36,6 +37,7 @@ export function SeriousOutcome({
   const today = useToday();
   const { hour12 } = useLocale();
   const reminds = useEngineState((state) => !hypothetical && reminderComes(outlook, date, state));
+  const premiumEnds = useEngineState((state) => planEnding(state.entitlement, state.zone)?.date);
 
   if (!status.rings) {
     if (status.reason !== 'noUses') return <MotionNotice block={status.reason} affected={!hypothetical} />;
@@ -46,7 +48,9 @@ export function SeriousOutcome({
   const { use, spent } = status;
   const displaced = outlook !== saved && use !== 'premium' && displacedDate(saved, outlook, today);
   const sentences = [
-    costNote(use, date, spent ? 'took' : hypothetical ? 'would' : 'takes'),
+    premiumEnds && premiumEnds <= date && !spent
+      ? `Premium ends on ${formatShortDate(premiumEnds, today)}. After that, this date needs one of your free uses.`
+      : costNote(use, date, spent ? 'took' : hypothetical ? 'would' : 'takes'),
     spent && date === today && use !== 'premium' && 'That covers all its Serious Alarms.',
     displaced && `${formatShortDate(displaced, today)} would lose its use and ring as a regular alarm.`,
     reminds && reminderNote(date, today, hour12),

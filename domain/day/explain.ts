@@ -1,3 +1,4 @@
+import type { ExtraAlarm } from '@/types/exceptions';
 import type { LocalDate, LocalTime } from '@/types/fields';
 import type { Rule } from '@/types/rule';
 
@@ -19,7 +20,7 @@ export function dayTitle(date: LocalDate, today: LocalDate): string {
 export function sourcePhrase(source: Source): string {
   if (source.kind === 'holiday') return 'your holiday rule';
   if ('rule' in source) return `your ${ruleName(source.rule)}${source.kind === 'rota' ? '' : ' rule'}`;
-  return { override: 'your override', timeOff: 'your time off', extra: 'your extra alarm' }[source.kind];
+  return { override: 'your override', timeOff: 'your time off', extra: 'an extra alarm' }[source.kind];
 }
 
 /** What stands under a time or OFF: "From your Mon–Fri rule", "Night shift, day 3 of 8". */
@@ -77,7 +78,7 @@ export function alarmNotes(
     clockChangeNote(alarm, source.kind === 'extra' ? source.extra.time : alarm.setTime, zone, hour12),
     source === alarm.source
       ? null
-      : `On the same minute as “${alarmLabel(alarm.source)}”, so they ring as one.`,
+      : `On the same minute as ${sourcePhrase(alarm.source)}, so they ring as one.`,
   ].filter((note) => note !== null);
 }
 
@@ -87,13 +88,20 @@ export function switchedOffRule({ date, winner }: ResolvedDay, rules: readonly R
   return rules.find((rule) => rule.kind === 'weekday' && rule.weekdays.includes(weekdayOf(date)));
 }
 
+export function silencedExtrasNote(day: ResolvedDay, extras: readonly ExtraAlarm[]): string | null {
+  const silenced =
+    claimsOn(day).some(({ source }) => source.kind === 'timeOff') &&
+    extras.some(({ date, weekdays }) => date === null && weekdays.includes(weekdayOf(day.date)));
+  return silenced ? 'Weekly extra alarms stay silent during your time off.' : null;
+}
+
 /** What "I work this holiday" does on this date, as things stand. */
 export function workedHolidayNote(day: ResolvedDay, rules: readonly Rule[]): string {
   if (!rules.some((rule) => rule.kind === 'holiday' && rule.enabled))
     return 'No holiday rule is on, so it rings as usual';
   if (claimsOn(day).some(({ source }) => source.kind === 'rota' && source.rule.ringsOnHolidays))
     return 'Your rota already rings on holidays';
-  return `Your holiday rule ${day.worksHoliday ? 'skips' : 'would skip'} it, every year`;
+  return 'Skip the holiday rule, every year';
 }
 
 /** What the date does without an override. */

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
-import { HORIZON_DAYS, LABEL_LENGTH } from '@/constants/limits';
+import { FIRST_TIME, HORIZON_DAYS, LABEL_LENGTH } from '@/constants/limits';
 import type { ExtraAlarm } from '@/types/exceptions';
-import { type Instant, LabelSchema } from '@/types/fields';
+import { type Instant, LabelSchema, type LocalDate } from '@/types/fields';
 
 import type { Outlook } from '../outlook';
 import type { DayAlarm, ResolvedDay } from '../resolution/resolve-day';
@@ -10,6 +10,10 @@ import { findDays } from '../resolution/schedule';
 import { occurrenceId } from '../rings/ids';
 
 const PREVIEWED_RINGS = 3;
+
+export function newExtra(id: string, date: LocalDate): ExtraAlarm {
+  return { id, date, weekdays: [], time: FIRST_TIME, label: '', alwaysRegular: false };
+}
 
 export function labelError(label: string): string | null {
   if (v.safeParse(LabelSchema, label).success) return null;

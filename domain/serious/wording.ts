@@ -36,7 +36,7 @@ export function switchNote(day: ResolvedDay, stepGoal: number): string {
 export function idleNote({ alarms, serious }: ResolvedDay): string {
   if (alarms.length === 0) return 'With nothing to ring, no use is taken and no reminder comes.';
   return serious
-    ? 'No Serious Alarm is left to ring on this date, so no use is taken.'
+    ? 'No alarm is left to ring as Serious on this date, so no use is taken.'
     : 'Every alarm on this date is set to “Always regular”, so no use is taken.';
 }
 
