@@ -1,19 +1,32 @@
+import type { Offer } from '@/domain/premium/offers';
 import type { Entitlement, Product } from '@/types/entitlement';
 
-export interface Offer {
-  product: Product;
-  /** The store's own text, in the account's currency and language. */
-  priceText: string;
-  /** The same price as a number, used only to compare offers. */
-  price: number;
-}
+import type { Device } from './device';
+
+export type { Offer };
+
+export type StoreFailure = 'offline' | 'failed';
 
 export type PurchaseResult =
   | { status: 'purchased' | 'alreadyOwned'; entitlement: Entitlement }
-  | { status: 'pending' | 'cancelled' | 'failed' | 'offline' };
+  | { status: 'pending' | 'cancelled' | StoreFailure };
 
 /** What a `Billing` call rejects with when the store cannot be reached. */
 export class StoreOfflineError extends Error {}
+
+export function failureOf(error: unknown): StoreFailure {
+  return error instanceof StoreOfflineError ? 'offline' : 'failed';
+}
+
+const PATIENCE_MS = 15_000;
+
+/** Rejects once the store has been silent for too long. Not for a call that waits on the user. */
+export function inTime<Answer>(call: Promise<Answer>, clock: Device['clock']): Promise<Answer> {
+  return new Promise((resolve, reject) => {
+    const cancel = clock.after(PATIENCE_MS, () => reject(new Error('The store did not answer.')));
+    void call.then(resolve, reject).finally(cancel);
+  });
+}
 
 /**
  * The app stores' billing. A resolved Entitlement is a definite answer and can end Premium,

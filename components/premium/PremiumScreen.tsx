@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { Pitch } from '@/components/premium/Pitch';
+import { PremiumFrame } from '@/components/premium/PremiumFrame';
+import { SmallPrint } from '@/components/premium/SmallPrint';
+import { Storefront } from '@/components/premium/Storefront';
+import { Button } from '@/components/ui/Button';
+import { goBack } from '@/components/ui/go-back';
+import { Notice } from '@/components/ui/Notice';
+import { useEngine } from '@/hooks/engine-provider';
+
+export function PremiumScreen(): ReactElement {
+  const { purchases } = useEngine();
+  if (purchases) return <Storefront purchases={purchases} />;
+
+  return (
+    <PremiumFrame
+      footer={<Button variant="tonal" label="Back to your alarms" onPress={goBack} />}
+      closing={<SmallPrint />}
+    >
+      <Pitch>
+        <Notice
+          title="Purchases are unavailable"
+          text="This version of Sunfetch isn't connected to a store, so Premium can't be bought or restored here. Your alarms ring as usual."
+        />
+      </Pitch>
+    </PremiumFrame>
+  );
+}

@@ -1,0 +1,87 @@
+import { type ReactElement, useState } from 'react';
+
+import { Benefits } from '@/components/premium/Benefits';
+import { OfferList } from '@/components/premium/OfferList';
+import { Pitch } from '@/components/premium/Pitch';
+import { PlanSummary } from '@/components/premium/PlanSummary';
+import { PremiumFrame } from '@/components/premium/PremiumFrame';
+import { SmallPrint } from '@/components/premium/SmallPrint';
+import { useLeaveWhenUnlocked } from '@/components/premium/use-leave-when-unlocked';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Text } from '@/components/ui/Text';
+import { benefitsFor } from '@/domain/premium/benefits';
+import { NEVER_PREMIUM } from '@/domain/premium/entitlement';
+import { chosenOffer, productsFor, purchaseLabel, purchaseTerms } from '@/domain/premium/offers';
+import { useEngineState } from '@/hooks/engine-provider';
+import { useOffers } from '@/hooks/use-offers';
+import { useStanding } from '@/hooks/use-standing';
+import { useStoreRequests } from '@/hooks/use-store-requests';
+import type { Purchases } from '@/services/purchases';
+import type { Product } from '@/types/entitlement';
+
+/** The offers for a free user; the plan and its changes for an owner. */
+export function Storefront({ purchases }: { purchases: Purchases }): ReactElement {
+  const requests = useStoreRequests(purchases);
+  const offers = useOffers(purchases);
+  const standing = useStanding();
+  const leaving = useLeaveWhenUnlocked(requests);
+  // A buyer's screen slides away as it was, without a flash of the owner's.
+  const entitlement = useEngineState((state) => (leaving ? NEVER_PREMIUM : state.entitlement));
+  const [choice, setChoice] = useState<Product>();
+
+  const products = productsFor(entitlement);
+  const offer = offers.status === 'ready' ? chosenOffer(offers.offers, choice, entitlement) : undefined;
+  const busy = leaving || requests.inFlight !== undefined;
+  const message = leaving ? null : requests.message;
+
+  const offerList = (
+    <OfferList
+      state={offers}
+      products={products}
+      selected={offer?.product}
+      disabled={busy}
+      onSelect={(product) => {
+        setChoice(product);
+        requests.clearMessage();
+      }}
+    />
+  );
+
+  const footer = (message ?? offer) && (
+    <>
+      {message && <Notice {...message} />}
+      {offer && (
+        <>
+          <Button
+            testID="purchase"
+            label={purchaseLabel(offer, entitlement)}
+            busy={busy}
+            onPress={() => requests.send(offer.product)}
+          />
+          <Text variant="caption" tone="muted" align="center">
+            {purchaseTerms(offer, entitlement)}
+          </Text>
+        </>
+      )}
+    </>
+  );
+
+  return (
+    <PremiumFrame footer={footer} closing={<SmallPrint requests={requests} />}>
+      {standing.notice && <Notice {...standing.notice} />}
+      {entitlement.premium ? (
+        <>
+          <PlanSummary standing={standing} onManage={() => requests.send('manage')} />
+          {products.length > 0 && <SectionLabel>Change plan</SectionLabel>}
+          {products.length > 0 && offerList}
+          <SectionLabel>Yours with Premium</SectionLabel>
+          <Benefits {...benefitsFor(null)} />
+        </>
+      ) : (
+        <Pitch>{offerList}</Pitch>
+      )}
+    </PremiumFrame>
+  );
+}
