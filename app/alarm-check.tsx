@@ -1,0 +1,1 @@
+export { AlarmCheckScreen as default } from '@/components/alarm-check/AlarmCheckScreen';
