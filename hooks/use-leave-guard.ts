@@ -2,6 +2,8 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 
+import { useHeldBrowserBack } from './use-held-browser-back';
+
 interface LeaveQuestion {
   asking: boolean;
   leave: () => void;
@@ -13,6 +15,7 @@ export function useLeaveGuard(guarded: boolean): LeaveQuestion {
   const navigation = useNavigation();
   const [held, setHeld] = useState<Parameters<typeof navigation.dispatch> | null>(null);
   usePreventRemove(guarded, ({ data }) => setHeld([data.action]));
+  useHeldBrowserBack(guarded);
 
   return {
     asking: held !== null,

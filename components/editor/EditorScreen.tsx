@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
@@ -9,8 +10,10 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import type { PremiumFeature } from '@/constants/premium-features';
 import type { Edit, Refusal } from '@/domain/edits/edit';
+import type { Schedule } from '@/domain/resolution/schedule';
+import { useEngine } from '@/hooks/engine-provider';
 import type { Action } from '@/hooks/toast-provider';
-import { useIsPremium } from '@/hooks/use-app-state';
+import { useIsPremium, useOutlook } from '@/hooks/use-app-state';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { usePremiumGate } from '@/hooks/use-premium-gate';
 import { useSave } from '@/hooks/use-save';
@@ -32,6 +35,13 @@ interface EditorScreenProps {
   children: ReactNode;
 }
 
+/** A press of Save. Its refusal holds only for the draft and the saved records that it was about. */
+interface Attempt {
+  edit: Edit;
+  schedule: Schedule;
+  refusal: Refusal | null;
+}
+
 /** What every editor shares: Save, the reason for a refusal, a confirmed delete and a question before leaving. */
 export function EditorScreen({
   title,
@@ -46,28 +56,32 @@ export function EditorScreen({
   const save = useSave();
   const gate = usePremiumGate();
   const premium = useIsPremium();
+  const focused = useIsFocused();
+  const { store } = useEngine();
+  const { schedule } = useOutlook();
   const [phase, setPhase] = useState<'editing' | 'confirmingDelete' | 'saving' | 'saved'>('editing');
-  const [attempt, setAttempt] = useState<{ edit: Edit; refusal: Refusal | null } | null>(null);
+  const [attempt, setAttempt] = useState<Attempt | null>(null);
   const question = useLeaveGuard(dirty && phase !== 'saved');
 
   useEffect(() => {
-    if (phase === 'saved') goBack();
-  }, [phase]);
+    // An alarm may have opened over the editor meanwhile, and going back would close that instead.
+    if (phase === 'saved' && focused) goBack();
+  }, [phase, focused]);
 
   async function submit(change: Edit, confirm: string = 'Saved'): Promise<void> {
     setPhase('saving');
     const result = await save(change, { confirm, quietRefusal: true });
-    setAttempt({ edit, refusal: result.ok ? null : result });
+    setAttempt({ edit, schedule: store.getState().outlook.schedule, refusal: result.ok ? null : result });
     setPhase(result.ok ? 'saved' : 'editing');
   }
 
   function onSave(): void {
-    if (inputError) setAttempt({ edit, refusal: null });
+    if (inputError) setAttempt({ edit, schedule, refusal: null });
     else if (feature && !premium) gate(feature);
     else void submit(edit);
   }
 
-  const tried = attempt?.edit === edit;
+  const tried = attempt?.edit === edit && attempt.schedule === schedule;
   const refusal = tried && !inputError ? attempt.refusal : null;
   const problem = tried ? (inputError ?? refusal?.message) : undefined;
 
