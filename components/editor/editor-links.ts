@@ -1,13 +1,14 @@
 import type { Href } from 'expo-router';
 
-import type { Source } from '@/domain/resolution/claim';
+import type { Entry } from '@/domain/rule-list';
 import type { Rule } from '@/types/rule';
 
 export function ruleEditorLink({ kind, id }: Rule): Href {
   return { pathname: kind === 'rota' ? '/rota/[id]' : '/rule/[id]', params: { id } };
 }
 
-export function sourceEditorLink(source: Source): Href {
+/** Takes the source of an alarm, or an entry of the list of rules. */
+export function sourceEditorLink(source: Entry): Href {
   if ('rule' in source) return ruleEditorLink(source.rule);
   if (source.kind === 'override')
     return { pathname: '/override/[date]', params: { date: source.override.date } };

@@ -1,0 +1,112 @@
+import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sourceEditorLink } from '@/components/editor/editor-links';
+import { Badge, SeriousBadge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Switch } from '@/components/ui/Switch';
+import { Text } from '@/components/ui/Text';
+import { WeekdayDiscs } from '@/components/ui/WeekdayDiscs';
+import { SPACE } from '@/constants/scales';
+import { ruleName } from '@/domain/describe';
+import { setRuleEnabled } from '@/domain/edits/rules';
+import { type Entry, entryKey, standingOf } from '@/domain/rule-list';
+import { summarize } from '@/domain/rule-summary';
+import { formatShortDate } from '@/domain/time/format';
+import { useEngineState } from '@/hooks/engine-provider';
+import { useTheme } from '@/hooks/theme-provider';
+import { useLocale, useOutlook, useToday } from '@/hooks/use-app-state';
+import { useSave } from '@/hooks/use-save';
+import { regionName } from '@/services/regions';
+import type { Rule } from '@/types/rule';
+
+import { DeleteButton } from './DeleteButton';
+import { KINDS } from './kinds';
+import { useKindGate } from './use-kind-gate';
+
+function RuleSwitch({ rule }: { rule: Rule }): ReactElement {
+  const save = useSave();
+  return (
+    <Switch
+      label={`${ruleName(rule)} rule`}
+      value={rule.enabled}
+      onChange={(on) =>
+        void save(setRuleEnabled(rule.id, on), { confirm: on ? 'Switched on' : 'Switched off' })
+      }
+    />
+  );
+}
+
+export const EntryCard = memo(function EntryCard({ entry }: { entry: Entry }): ReactElement {
+  const { colors } = useTheme();
+  const { schedule } = useOutlook();
+  const { hour12, firstWeekday, region } = useLocale();
+  const today = useToday();
+  const holidays = useEngineState((state) => state.holidays);
+  const entitlement = useEngineState((state) => state.entitlement);
+  const gate = useKindGate();
+
+  const { name, bar } = KINDS[entry.kind];
+  const { headline, detail, serious } = summarize(entry, {
+    schedule,
+    holidays,
+    today,
+    hour12,
+    regionName: region && regionName(region),
+  });
+  const standing = standingOf(entry, entitlement, schedule.zone, today);
+  const { state } = standing;
+  const active = state === 'on' || state === 'grace';
+  const editable = state === 'on' || state === 'off';
+  const lock =
+    state === 'grace'
+      ? `Rings until ${formatShortDate(standing.until, today)}`
+      : state === 'lapsed' && 'Inactive';
+  const open = (): void => router.navigate(sourceEditorLink(entry));
+
+  function control(): ReactElement | undefined {
+    if (editable) return 'rule' in entry ? <RuleSwitch rule={entry.rule} /> : undefined;
+    return (
+      <DeleteButton
+        entries={[entry]}
+        label={`Delete ${headline}, ${detail}`}
+        question={`Delete this ${name.toLowerCase()}?`}
+        message={`${headline}, ${detail}. ${active ? 'Its alarms stop at once.' : "This can't be undone."}`}
+      />
+    );
+  }
+
+  return (
+    <Card
+      testID={entryKey(entry)}
+      label={[name, headline, detail, serious && 'Serious', lock].filter(Boolean).join(', ')}
+      bar={colors[bar]}
+      inactive={!active}
+      chevron={editable && !('rule' in entry)}
+      trailing={control()}
+      onPress={state === 'past' ? undefined : () => (state === 'lapsed' ? gate(entry.kind, open) : open())}
+    >
+      <View style={styles.top}>
+        <Text variant="subhead" style={styles.headline}>
+          {headline}
+        </Text>
+        {serious && active && <SeriousBadge />}
+      </View>
+      {entry.kind === 'weekday' ? (
+        <WeekdayDiscs weekdays={entry.rule.weekdays} firstWeekday={firstWeekday} inactive={!active} />
+      ) : (
+        <Text variant="detail" tone="muted">
+          {state === 'past' ? `${name} · ${detail}` : detail}
+        </Text>
+      )}
+      {lock && <Badge label={lock} icon={Lock} tint={active ? 'tertiary' : 'neutral'} />}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
+  headline: { flexShrink: 1 },
+});

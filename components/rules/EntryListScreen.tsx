@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { MissingScreen } from '@/components/MissingScreen';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { goBack } from '@/components/ui/go-back';
+import { Screen } from '@/components/ui/Screen';
+import { SPACE } from '@/constants/scales';
+import { ENTRY_KINDS, entryKey } from '@/domain/rule-list';
+import { useRuleList } from '@/hooks/use-rule-list';
+
+import { DeleteButton } from './DeleteButton';
+import { EntryCard } from './EntryCard';
+import { KINDS } from './kinds';
+
+/** All the records of one kind, or all the `past` ones. Only those near the screen are drawn. */
+export function EntryListScreen({ list }: { list: string }): ReactElement {
+  const { current, past } = useRuleList();
+  const kind = ENTRY_KINDS.find((each) => each === list);
+  if (!kind && list !== 'past')
+    return (
+      <MissingScreen title="That list isn't here" text="The link is wrong. Your alarms have not changed." />
+    );
+
+  const entries = kind ? current.filter((entry) => entry.kind === kind) : past;
+  const title = kind ? KINDS[kind].group : 'Past dates';
+  if (entries.length === 0) {
+    return (
+      <Screen title={title}>
+        <EmptyState
+          title="All clear"
+          text="Nothing is left in this list."
+          action={{ label: 'Done', onPress: goBack }}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={title}
+      scroll={false}
+      contentStyle={styles.body}
+      trailing={
+        <DeleteButton
+          entries={entries}
+          label="Delete all"
+          question={entries.length === 1 ? 'Delete this one?' : `Delete all ${entries.length}?`}
+          message={`${kind ? 'Their dates will follow your other rules.' : 'No coming alarm changes.'} This can't be undone.`}
+        />
+      }
+    >
+      <FlatList
+        data={entries}
+        keyExtractor={entryKey}
+        renderItem={({ item }) => <EntryCard entry={item} />}
+        windowSize={7}
+        contentContainerStyle={styles.list}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { paddingHorizontal: 0 },
+  list: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
+});

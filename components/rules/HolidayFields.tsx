@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import Globe from 'lucide-react-native/icons/globe';
+import { type ReactElement, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { CheckRow } from '@/components/ui/CheckRow';
+import { Group } from '@/components/ui/Group';
+import { Row } from '@/components/ui/Row';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { nextOfEachHoliday } from '@/domain/coming-holidays';
+import { formatShortDate } from '@/domain/time/format';
+import { useEngineState } from '@/hooks/engine-provider';
+import { useLocale, useToday } from '@/hooks/use-app-state';
+import type { RuleDraft } from '@/hooks/use-rule-draft';
+import { regionName } from '@/services/regions';
+
+import { Hint } from './Hint';
+
+const TICK_LIST = 'I work this holiday';
+
+/** Whose holidays the rule follows, and which of them it skips. */
+export function HolidayFields({ draft }: { draft: RuleDraft }): ReactElement {
+  const { region } = useLocale();
+  const today = useToday();
+  const table = useEngineState((state) => state.holidays);
+  const holidays = useMemo(() => nextOfEachHoliday(table, today), [table, today]);
+
+  return (
+    <>
+      <Group>
+        <Row
+          icon={Globe}
+          title="Holiday region"
+          subtitle={region ? regionName(region) : 'Not chosen'}
+          onPress={() => router.navigate('/settings/region')}
+        />
+      </Group>
+      {holidays.length === 0 ? (
+        <Hint>Sunfetch has no holiday dates here. Choose a region to see its holidays.</Hint>
+      ) : (
+        <>
+          <SectionLabel>{TICK_LIST}</SectionLabel>
+          <Hint>A ticked holiday rings like any other day, every year.</Hint>
+          <View role="group" aria-label={TICK_LIST}>
+            <Group>
+              {holidays.map(({ key, date }) => (
+                <CheckRow
+                  key={key}
+                  title={key}
+                  subtitle={formatShortDate(date, today)}
+                  checked={draft.worksHoliday(key)}
+                  onChange={(works) => draft.setWorksHoliday(key, works)}
+                />
+              ))}
+            </Group>
+          </View>
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,102 @@
+import { router } from 'expo-router';
+import Power from 'lucide-react-native/icons/power';
+import { type ReactElement, useState } from 'react';
+
+import { ruleEditorLink } from '@/components/editor/editor-links';
+import { EditorScreen } from '@/components/editor/EditorScreen';
+import { Group } from '@/components/ui/Group';
+import { Notice } from '@/components/ui/Notice';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { ruleName } from '@/domain/describe';
+import type { Refusal } from '@/domain/edits/edit';
+import { deleteRule } from '@/domain/edits/rules';
+import { rulesOfKind } from '@/domain/resolution/rules-of-kind';
+import { sameDays } from '@/domain/rule-draft';
+import { needsPremium } from '@/domain/rule-list';
+import { weekdayName } from '@/domain/time/format';
+import { useEngineState } from '@/hooks/engine-provider';
+import type { Action } from '@/hooks/toast-provider';
+import { type RuleSubject, useRuleDraft } from '@/hooks/use-rule-draft';
+
+import { AlarmFields } from './AlarmFields';
+import { DayFields } from './DayFields';
+import { HolidayFields } from './HolidayFields';
+import { KINDS } from './kinds';
+import { KindTabs } from './KindTabs';
+
+const AFTER_DELETING = {
+  weekday: 'Its days will be OFF, unless another rule covers them.',
+  holiday: 'Holidays will ring like any other day.',
+  nthWeek: 'Its dates will follow your other rules.',
+};
+
+function titleOf(subject: RuleSubject): string {
+  if (subject.mode === 'new') return 'New rule';
+  return subject.mode === 'oneDay' ? `Every ${weekdayName(subject.weekday)}` : KINDS[subject.rule.kind].name;
+}
+
+/** Opens the rule in the way over this editor, so the draft is still here afterwards. */
+function openClash(refusal: Refusal): Action | undefined {
+  if (refusal.reason !== 'clash' || refusal.rule.kind !== 'weekday') return undefined;
+  const { rule } = refusal;
+  return { label: `Open the ${ruleName(rule)} rule`, onPress: () => router.push(ruleEditorLink(rule)) };
+}
+
+export function RuleEditor({ subject }: { subject: RuleSubject }): ReactElement {
+  const draft = useRuleDraft(subject);
+  const { id, kind, enabled } = draft.rule;
+  const rules = useEngineState((state) => state.data.rules);
+  const [timeError, setTimeError] = useState<string | null>(null);
+  // One day of a wider rule has nothing of its own to delete.
+  const [saved] = useState(() =>
+    rulesOfKind(rules, kind).find((other) => other.id === id && sameDays(other, draft.rule)),
+  );
+  const holidayRule = kind === 'holiday' && rules.find((other) => other.kind === kind && other.id !== id);
+
+  return (
+    <EditorScreen
+      title={titleOf(subject)}
+      edit={draft.edit}
+      dirty={draft.dirty || timeError !== null}
+      inputError={timeError}
+      feature={needsPremium(kind) ? kind : undefined}
+      refusalAction={openClash}
+      remove={
+        saved && {
+          label: 'Delete rule',
+          question: `Delete the ${ruleName(saved)} rule?`,
+          consequence: AFTER_DELETING[kind],
+          edit: deleteRule(saved.id),
+        }
+      }
+    >
+      {subject.mode === 'new' && <KindTabs value={kind} onChange={draft.setKind} />}
+      {subject.mode === 'existing' && !subject.rule.enabled && (
+        <Group>
+          <SwitchRow
+            icon={Power}
+            title="Use this rule"
+            subtitle={enabled ? 'Switches on when you save' : 'It is switched off, so it decides no dates'}
+            value={enabled}
+            onChange={(on) => draft.changeAlarm({ enabled: on })}
+          />
+        </Group>
+      )}
+      {holidayRule ? (
+        <Notice
+          text="One rule covers all holidays, and you have it already."
+          action={{
+            label: 'Open the holiday rule',
+            onPress: () => router.replace(ruleEditorLink(holidayRule)),
+          }}
+        />
+      ) : (
+        <>
+          <DayFields draft={draft} oneDay={subject.mode === 'oneDay'} />
+          <AlarmFields draft={draft} onTimeError={setTimeError} />
+          {kind === 'holiday' && <HolidayFields draft={draft} />}
+        </>
+      )}
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { ENTRY_KINDS, needsPremium } from '@/domain/rule-list';
+import { useIsPremium, useOutlook, useToday } from '@/hooks/use-app-state';
+import { usePremiumGate } from '@/hooks/use-premium-gate';
+import { useRuleList } from '@/hooks/use-rule-list';
+
+import { EntryGroup } from './EntryGroup';
+import { Hint } from './Hint';
+import { KindRows } from './KindRows';
+import { Starters } from './Starters';
+import { useNewEntry } from './use-new-entry';
+import { WeekStrip } from './WeekStrip';
+
+/** Most wanted first. A weekday rule needs no row: the week and the add button both make one. */
+const OTHER_KINDS = ['holiday', 'rota', 'nthWeek', 'timeOff', 'override', 'extra'] as const;
+
+export function RulesScreen(): ReactElement {
+  const { current, past } = useRuleList();
+  const premium = useIsPremium();
+  const gate = usePremiumGate();
+  const { add, datePicker } = useNewEntry(router.navigate);
+  const { winner, outranked } = useOutlook().schedule.day(useToday());
+
+  const onRota = [winner, ...outranked].some((claim) => claim?.source.kind === 'rota');
+  const used = ENTRY_KINDS.filter((kind) => current.some((entry) => entry.kind === kind));
+  const unused = OTHER_KINDS.filter((kind) => !used.includes(kind));
+  const lapsedKind = !premium && used.find(needsPremium);
+
+  return (
+    <Screen title="Rules" add={{ label: 'Add rule', onPress: () => add('weekday') }}>
+      <WeekStrip />
+      <Hint>
+        {onRota
+          ? 'Your rota outranks these days while it runs. Higher rules win.'
+          : `Tap a day to ${used.length > 0 ? 'change it. Higher rules win.' : 'set its alarm, or start below.'}`}
+      </Hint>
+      {lapsedKind && (
+        <Notice
+          kind="warning"
+          title="Premium has ended"
+          text="Everything is kept. What is greyed is inactive until you renew."
+          action={{ label: 'Renew Premium', onPress: () => gate(lapsedKind) }}
+        />
+      )}
+      {used.map((kind, index) => (
+        <EntryGroup
+          key={kind}
+          kind={kind}
+          rank={index + 1}
+          entries={current.filter((entry) => entry.kind === kind)}
+        />
+      ))}
+      {/* Once a rota has lapsed, weekday rules are what will take over. */}
+      {!(onRota && premium) && <Starters />}
+      {unused.length > 0 && (
+        <>
+          <SectionLabel>More kinds</SectionLabel>
+          <KindRows kinds={unused} onPress={add} />
+        </>
+      )}
+      {past.length > 0 && (
+        <Button
+          label={`Past dates (${past.length})`}
+          variant="text"
+          size="small"
+          onPress={() => router.push({ pathname: '/rules', params: { list: 'past' } })}
+        />
+      )}
+      {datePicker}
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import type { Href } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import type { EntryKind } from '@/domain/rule-list';
+
+import { OverrideDateSheet } from './OverrideDateSheet';
+import { useKindGate } from './use-kind-gate';
+
+const EDITORS: Record<Exclude<EntryKind, 'override'>, Href> = {
+  weekday: '/rule/new',
+  holiday: '/rule/new?kind=holiday',
+  nthWeek: '/rule/new?kind=nthWeek',
+  rota: '/rota/new',
+  timeOff: '/time-off/new',
+  extra: '/extra/new',
+};
+
+interface NewEntry {
+  add: (kind: EntryKind) => void;
+  /** For the caller to draw: an override needs its date before its editor opens. */
+  datePicker: ReactNode;
+}
+
+/** Leads to the editor for a new record of any kind, by way of Premium where the kind is locked. */
+export function useNewEntry(go: (editor: Href) => void): NewEntry {
+  const gate = useKindGate();
+  const [pickingDate, setPickingDate] = useState(false);
+  return {
+    add: (kind) => gate(kind, () => (kind === 'override' ? setPickingDate(true) : go(EDITORS[kind]))),
+    datePicker: pickingDate && (
+      <OverrideDateSheet
+        onClose={() => setPickingDate(false)}
+        onPick={(date) => {
+          setPickingDate(false);
+          go({ pathname: '/override/[date]', params: { date } });
+        }}
+      />
+    ),
+  };
+}

@@ -1,0 +1,12 @@
+import { useState } from 'react';
+
+import { blankRule } from '@/domain/rule-draft';
+import type { SimpleRule } from '@/types/rule';
+
+import { useEngine } from './engine-provider';
+
+/** Its id lasts as long as the component, so saving twice makes one rule. */
+export function useBlankRule(): SimpleRule {
+  const { device, store } = useEngine();
+  return useState(() => blankRule(device.newId(), device.clock.now(), store.getState().data.settings))[0];
+}

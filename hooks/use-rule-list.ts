@@ -1,0 +1,19 @@
+import { useMemo } from 'react';
+
+import { listEntries, type RuleList } from '@/domain/rule-list';
+
+import { useEngineState } from './engine-provider';
+import { useToday } from './use-app-state';
+
+/** Sorted again only when a listed collection changes, not with each ring or step. */
+export function useRuleList(): RuleList {
+  const rules = useEngineState((state) => state.data.rules);
+  const overrides = useEngineState((state) => state.data.overrides);
+  const timeOff = useEngineState((state) => state.data.timeOff);
+  const extras = useEngineState((state) => state.data.extras);
+  const today = useToday();
+  return useMemo(
+    () => listEntries({ rules, overrides, timeOff, extras }, today),
+    [rules, overrides, timeOff, extras, today],
+  );
+}
