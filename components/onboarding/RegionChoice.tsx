@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { Footnote } from '@/components/settings/Footnote';
+import { HolidayPreview } from '@/components/settings/HolidayPreview';
+import { RegionRow } from '@/components/settings/RegionRow';
+import { Group } from '@/components/ui/Group';
+import { findRegion, subdivisionsOf } from '@/services/regions';
+
+export function RegionChoice({
+  region,
+  onBrowse,
+}: {
+  region: string | null;
+  onBrowse: () => void;
+}): ReactElement {
+  const hasStates = region !== null && findRegion(region) !== null && subdivisionsOf(region).length > 0;
+  return (
+    <>
+      <Group>
+        <RegionRow region={region} onPress={onBrowse} />
+      </Group>
+      {hasStates && <Footnote>These are the national holidays. Choose your state to add its own.</Footnote>}
+      <HolidayPreview region={region} />
+    </>
+  );
+}
