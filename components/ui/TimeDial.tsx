@@ -15,7 +15,7 @@ const TAP_SLOP = 6;
 /** How long after a finger lifts its press may still arrive. */
 const PRESS_ECHO_MS = 150;
 /** The most that twelve numbers on the inner ring can take. A finger picks the nearest, wherever it lands. */
-const INNER_MARK = 30;
+const INNER_MARK = 32;
 
 interface TimeDialProps {
   face: DialFace;

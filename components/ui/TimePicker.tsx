@@ -17,7 +17,7 @@ import type { LocalTime } from '@/types/fields';
 
 /** Below this width the figures shrink, to leave room for the trailing control. */
 const COMPACT_WIDTH = 330;
-const DIAL_SIZE = { oneRing: 224, twoRings: 256 };
+const DIAL_SIZE = { oneRing: 224, twoRings: 264 };
 
 interface TimePickerProps {
   /** Keep it in local state, so that it follows `onChange` at once. */
