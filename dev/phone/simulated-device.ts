@@ -48,7 +48,7 @@ export function createDevice(system: System, app: AppProcess, onShown: (delivery
     locale: system.locale,
     // Not random, so that a seeded run repeats exactly.
     newId: () => `${hex(++state.idsIssued, 8)}-0000-4000-8000-${hex(clock.now(), 12)}`,
-    billing: createBilling(system, app),
+    billing: state.conditions.billing ? createBilling(system, app) : undefined,
     push: standInPush,
   };
 }

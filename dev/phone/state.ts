@@ -35,6 +35,8 @@ const ConditionsSchema = v.object({
   /** Whether a zone or clock change wakes an Android app that is off screen. */
   timeChangeReceiver: v.optional(v.boolean(), false),
   adsFail: v.optional(v.boolean(), false),
+  /** False starts the app with no store, as the release entry does. */
+  billing: v.optional(v.boolean(), true),
 });
 
 /** All that a phone keeps outside the app's storage and the store account. Plain JSON, so it can be saved. */
