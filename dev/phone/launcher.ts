@@ -1,9 +1,10 @@
 import type { Device, NotificationEvent } from '@/services/device';
 import type { Engine } from '@/services/engine';
+import { isAlarm } from '@/types/notification';
 
 import { AppProcess } from './app-process';
 import { createDevice } from './simulated-device';
-import { freshState, isAlarm, type Delivery } from './state';
+import { freshState, type Delivery } from './state';
 import type { System } from './system';
 
 interface RunningApp {
