@@ -4,10 +4,10 @@ import type { AlarmCheck } from './alarm-checks';
 
 /** In the order they are asked for. Motion waits until a Serious Alarm is turned on. */
 const REASONS = [
-  { topic: 'notifications', title: 'Notifications', detail: 'So alarms ring while Sunfetch is closed.' },
-  { topic: 'exactAlarms', title: 'Exact alarms', detail: 'So they ring on the minute.' },
-  { topic: 'fullScreen', title: 'Full screen', detail: 'So they show over the lock screen.' },
-  { topic: 'silentMode', title: 'Silent mode', detail: 'So they sound while your phone is muted.' },
+  { topic: 'notifications', title: 'Notifications', detail: 'To ring while the app is closed' },
+  { topic: 'exactAlarms', title: 'Exact alarms', detail: 'To ring on the minute' },
+  { topic: 'fullScreen', title: 'Full screen', detail: 'To show over the lock screen' },
+  { topic: 'silentMode', title: 'Silent mode', detail: 'To sound on a muted phone' },
 ] as const;
 
 export type StepTopic = (typeof REASONS)[number]['topic'];

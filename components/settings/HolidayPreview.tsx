@@ -4,8 +4,8 @@ import { Badge } from '@/components/ui/Badge';
 import { Group } from '@/components/ui/Group';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
+import { comingHolidays } from '@/domain/coming-holidays';
 import { formatShortDate } from '@/domain/time/format';
-import { upcomingHolidays } from '@/domain/upcoming-holidays';
 import { useToday } from '@/hooks/use-app-state';
 import { holidayTable } from '@/services/holidays';
 import { findRegion, needsSubdivision, regionName } from '@/services/regions';
@@ -15,7 +15,7 @@ const SHOWN = 3;
 /** A region's next holidays, and whatever its tables lack. */
 export function HolidayPreview({ region }: { region: string | null }): ReactElement {
   const today = useToday();
-  const holidays = upcomingHolidays(holidayTable(region), today, SHOWN);
+  const holidays = comingHolidays(holidayTable(region), today).slice(0, SHOWN);
   if (holidays.length === 0) {
     return <Notice {...whyNone(region)} />;
   }

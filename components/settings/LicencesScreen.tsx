@@ -28,9 +28,7 @@ export function LicencesScreen(): ReactElement {
           />
         )}
       >
-        <Footnote>
-          Sunfetch is built on this data, type and software. Thank you to everyone who made them.
-        </Footnote>
+        <Footnote>The data, fonts and software that Sunfetch is built on.</Footnote>
       </LongGroup>
       {opened && <LicenceSheet {...opened} onClose={() => setOpened(null)} />}
     </Screen>
