@@ -5,6 +5,8 @@ import { AppNavigator } from '@/components/AppNavigator';
 import { UiRoot } from '@/components/ui/UiRoot';
 import { useEngineState } from '@/hooks/engine-provider';
 
+export { ErrorScreen as ErrorBoundary } from '@/components/ErrorScreen';
+
 void preventAutoHideAsync();
 
 /** A screen opened by a link still has the Calendar beneath it. */

@@ -3,14 +3,15 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { type ReactElement, useEffect } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { RouteKeeper } from '@/components/ringing/RouteKeeper';
+import { RouteKeeper } from '@/components/RouteKeeper';
 import { COLORS } from '@/constants/colors';
 import { useEngineState } from '@/hooks/engine-provider';
 import { useTheme } from '@/hooks/theme-provider';
 import { useWakingRoute, useWakingTakeover } from '@/hooks/use-waking';
 
+// A transition would show the screen beneath, also over the lock screen.
 const WAKING_OPTIONS = {
-  animation: 'fade',
+  animation: 'none',
   gestureEnabled: false,
   contentStyle: { backgroundColor: COLORS.dark.surface },
 } as const;

@@ -7,7 +7,8 @@ import { useToday } from './use-app-state';
 export function useAlarmChecks(): AlarmCheck[] {
   const { platform } = useEngine().device;
   const access = useEngineState((state) => state.access);
-  const coverage = useEngineState((state) => state.coverage);
+  // With no alarm to come, a date through which alarms are scheduled would mislead.
+  const coverage = useEngineState((state) => (state.next || state.coverage?.failed ? state.coverage : null));
   return alarmChecks({ platform, access, coverage, today: useToday() });
 }
 

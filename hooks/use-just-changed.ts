@@ -2,10 +2,17 @@ import { useEffect, useState } from 'react';
 
 /** True from a change of `value` until it has held still for this long. */
 export function useJustChanged(value: string | number | null, milliseconds: number): boolean {
-  const [settled, setSettled] = useState(value);
+  const [last, setLast] = useState(value);
+  const [fresh, setFresh] = useState(false);
+  if (value !== last) {
+    setLast(value);
+    setFresh(true);
+  }
+
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(value), milliseconds);
+    const timer = setTimeout(() => setFresh(false), milliseconds);
     return () => clearTimeout(timer);
   }, [value, milliseconds]);
-  return value !== settled;
+
+  return fresh;
 }

@@ -32,7 +32,7 @@ export function Verdict({ problems }: { problems: AlarmCheck[] }): ReactElement 
   const { colors } = useTheme();
   const next = useEngineState(
     ({ next: alarm, today, locale }) =>
-      alarm && `Next: ${formatRelativeDate(alarm.date, today)} at ${formatTime(alarm.time, locale.hour12)}`,
+      alarm && `Next at ${formatTime(alarm.time, locale.hour12)} ${formatRelativeDate(alarm.date, today)}`,
   );
   const { ground, accent, text, icon, title } = VERDICTS[verdictFor(problems, next !== null)];
   const fine = problems.length === 0;

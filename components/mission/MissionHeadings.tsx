@@ -8,11 +8,12 @@ import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { SPACE } from '@/constants/scales';
 import { encouragement, missionSummary } from '@/domain/mission-words';
-import { useEngine } from '@/hooks/engine-provider';
-import type { Mission, SeriousRing } from '@/types/ring';
+import { useEngine, useEngineState } from '@/hooks/engine-provider';
+import type { SeriousRing } from '@/types/ring';
 
-export function StepCount({ mission }: { mission: Mission }): ReactElement {
-  const words = encouragement(mission);
+export function StepCount({ ring }: { ring: SeriousRing }): ReactElement {
+  const { mission } = ring;
+  const words = useEngineState(({ now }) => encouragement(ring, now));
   const ofGoal = `of ${mission.goal} steps`;
   useAnnouncement(words);
 

@@ -38,7 +38,7 @@ function Walk({ ring, complete }: { ring: SeriousRing; complete: boolean }): Rea
     <WakingScreen
       scheme={complete ? 'light' : 'dark'}
       backdrop={<SunriseScene progress={steps / goal} walking={walking && !complete} />}
-      heading={complete ? <CompleteHeading ring={ring} /> : <StepCount mission={ring.mission} />}
+      heading={complete ? <CompleteHeading ring={ring} /> : <StepCount ring={ring} />}
       footer={
         complete ? <SceneButton label="Done" onPress={engine.closeMission} /> : <WalkControls ring={ring} />
       }

@@ -17,7 +17,7 @@ import { usePedometerCheck } from '@/hooks/use-pedometer-check';
 import { useSecondsUntil } from '@/hooks/use-seconds-until';
 import type { SeriousRing } from '@/types/ring';
 
-const CHECKING = 'Checking the step counter. Walk with your phone for 30 seconds.';
+const CHECKING = 'Checking the step counter.\nWalk with your phone for 30 seconds.';
 
 /** The foot of a Mission under way. */
 export function WalkControls({ ring }: { ring: SeriousRing }): ReactElement {

@@ -69,8 +69,8 @@ export function PulsingClock({ time, hour12, pose }: PulsingClockProps): ReactEl
           )}
         </View>
         {fit === 'roomy' && (
-          <View style={[styles.pup, { bottom: size * 0.05 }]}>
-            <Pup pose={pose} size={size * 0.32} />
+          <View style={[styles.pup, { bottom: size * 0.035 }]}>
+            <Pup pose={pose} size={size * 0.29} />
           </View>
         )}
       </View>
