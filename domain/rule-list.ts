@@ -117,12 +117,14 @@ export function standingOf(entry: Entry, entitlement: PremiumState, zone: Zone, 
 
 /** One pass over each collection, however many go. */
 export function deleteEntries(entries: readonly Entry[]): Edit {
-  const keys = new Set(entries.map(entryKey));
-  const goes = (kind: EntryKind, id: string): boolean => keys.has(entryKey({ kind, id }));
-  return ({ data }) => ({
-    rules: without(data.rules, ({ kind, id }) => goes(kind, id)),
-    overrides: without(data.overrides, ({ date }) => goes('override', date)),
-    timeOff: without(data.timeOff, ({ id }) => goes('timeOff', id)),
-    extras: without(data.extras, ({ id }) => goes('extra', id)),
-  });
+  return ({ data }) => {
+    const keys = new Set(entries.map(entryKey));
+    const goes = (kind: EntryKind, id: string): boolean => keys.has(entryKey({ kind, id }));
+    return {
+      rules: without(data.rules, ({ kind, id }) => goes(kind, id)),
+      overrides: without(data.overrides, ({ date }) => goes('override', date)),
+      timeOff: without(data.timeOff, ({ id }) => goes('timeOff', id)),
+      extras: without(data.extras, ({ id }) => goes('extra', id)),
+    };
+  };
 }

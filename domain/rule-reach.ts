@@ -50,15 +50,31 @@ function sample(reach: Reach, count: number, test: DayTest): DateSample {
 }
 
 /** "Mar 2 and Mar 9", or "Mar 2, Mar 9 and later dates". */
-export function describeSample({ dates, more }: DateSample, today: LocalDate): string {
+export function describeSample(
+  { dates, more }: DateSample,
+  today: LocalDate,
+  rest: string = 'later dates',
+): string {
   const named = dates.map((date) => formatMonthDay(date, today));
-  return joinWithAnd(more ? [...named, 'later dates'] : named);
+  return joinWithAnd(more ? [...named, rest] : named);
 }
 
 /** The next dates that the rule wins, leaving out today once its alarm is over. */
 export function decidedDates(reach: Reach): LocalDate[] {
   const wins: DayTest = ({ winner }) => winner?.source.id === reach.rule.id;
   return comingDays(reach, NEXT_DATES, wins).map(({ date }) => date);
+}
+
+/** The first of the rule's dates that a higher kind of rule decides instead. */
+export function firstOutranked(reach: Reach): { date: LocalDate; by: Source } | null {
+  const { id, kind } = reach.rule;
+  const [day] = comingDays(
+    reach,
+    1,
+    ({ winner, outranked }) =>
+      winner?.source.kind !== kind && outranked.some(({ source }) => source.id === id),
+  );
+  return day?.winner ? { date: day.date, by: day.winner.source } : null;
 }
 
 export interface NthWeekOverlap extends DateSample {

@@ -1,13 +1,14 @@
-import type { LocalDate, LocalTime } from '@/types/fields';
+import type { LocalDate } from '@/types/fields';
 import type { HolidayTable } from '@/types/holiday';
 import type { RotaRule } from '@/types/rule';
 
-import { comingHolidays } from './coming-holidays';
+import { timeOrOff } from './day/explain';
 import { describeWeekdays, ruleName, shiftName } from './describe';
 import type { Schedule } from './resolution/schedule';
 import type { Entry } from './rule-list';
 import { daysBetween } from './time/dates';
 import { countOf, formatMonthDay, formatShortDate, formatTime } from './time/format';
+import { upcomingHolidays } from './upcoming-holidays';
 
 export interface SummaryContext {
   schedule: Schedule;
@@ -18,14 +19,10 @@ export interface SummaryContext {
 }
 
 export interface Summary {
-  /** The time, or the name of something that has no one time. */
+  /** The time, where it has just one. */
   headline: string;
   detail: string;
   serious: boolean;
-}
-
-export function timeOrOff(time: LocalTime | null, hour12: boolean): string {
-  return time === null ? 'OFF' : formatTime(time, hour12);
 }
 
 function joined(...parts: (string | false | null | undefined)[]): string {
@@ -33,7 +30,7 @@ function joined(...parts: (string | false | null | undefined)[]): string {
 }
 
 function holidayDetail(id: string, { schedule, holidays, regionName, today }: SummaryContext): string {
-  const coming = comingHolidays(holidays, today);
+  const coming = upcomingHolidays(holidays, today, Infinity);
   if (coming.length === 0) return joined(regionName, 'No holiday dates');
   const next = coming.find(({ date }) => schedule.day(date).winner?.source.id === id);
   return joined(regionName, next && `next on ${formatMonthDay(next.date, today)}`);
@@ -41,13 +38,14 @@ function holidayDetail(id: string, { schedule, holidays, regionName, today }: Su
 
 function rotaSummary(rota: RotaRule, { today, hour12 }: SummaryContext): Summary {
   const shifts = rota.shifts.filter(({ code }) => rota.pattern.includes(code));
+  const times = joined(...shifts.map(({ name, time }) => `${name} ${formatTime(time, hour12)}`));
+  const span = joined(
+    rota.startDate > today && `Starts ${formatMonthDay(rota.startDate, today)}`,
+    rota.endDate && `Ends ${formatMonthDay(rota.endDate, today)}`,
+  );
   return {
     headline: ruleName(rota),
-    detail: joined(
-      ...shifts.map(({ name, time }) => `${name} ${formatTime(time, hour12)}`),
-      rota.startDate > today && `from ${formatMonthDay(rota.startDate, today)}`,
-      rota.endDate && `ends ${formatMonthDay(rota.endDate, today)}`,
-    ),
+    detail: span ? `${times}\n${span}` : times,
     serious: shifts.some(({ serious }) => serious),
   };
 }
@@ -70,14 +68,15 @@ export function summarize(entry: Entry, context: SummaryContext): Summary {
       const { startDate, endDate, label } = entry.timeOff;
       const ends = [...new Set([startDate, endDate])].map((date) => formatMonthDay(date, today));
       return {
-        headline: label || 'Time off',
-        detail: joined(ends.join(' – '), countOf(daysBetween(startDate, endDate) + 1, 'day')),
+        headline: ends.join(' – '),
+        detail: joined(countOf(daysBetween(startDate, endDate) + 1, 'day'), label),
         serious: false,
       };
     }
     case 'extra': {
       const { date, weekdays, time, label } = entry.extra;
-      const days = date ? formatShortDate(date, today) : describeWeekdays(weekdays);
+      const weekly = `${weekdays.length === 1 ? 'Every ' : ''}${describeWeekdays(weekdays)}`;
+      const days = date ? formatShortDate(date, today) : weekly;
       return { headline: formatTime(time, hour12), detail: joined(days, label), serious: false };
     }
     case 'rota':

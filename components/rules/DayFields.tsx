@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Footnote } from '@/components/day/Footnote';
 import { Chip } from '@/components/ui/Chip';
 import { WeekdayPicker } from '@/components/ui/WeekdayPicker';
 import { SPACE, TOUCH_TARGET } from '@/constants/scales';
@@ -10,8 +11,6 @@ import { useEngineState } from '@/hooks/engine-provider';
 import { useLocale } from '@/hooks/use-app-state';
 import type { RuleDraft } from '@/hooks/use-rule-draft';
 import { LAST_WEEK, type Rule, type SimpleRule } from '@/types/rule';
-
-import { Hint } from './Hint';
 
 const FIFTH_WEEK = 5;
 const WEEKS = [1, 2, 3, 4, FIFTH_WEEK, LAST_WEEK];
@@ -76,7 +75,7 @@ export function DayFields({ draft, oneDay }: { draft: RuleDraft; oneDay: boolean
           single={kind === 'nthWeek'}
         />
       )}
-      {hint && <Hint>{hint}</Hint>}
+      {hint && <Footnote>{hint}</Footnote>}
     </>
   );
 }

@@ -12,7 +12,7 @@ import { WeekdayDiscs } from '@/components/ui/WeekdayDiscs';
 import { SPACE } from '@/constants/scales';
 import { ruleName } from '@/domain/describe';
 import { setRuleEnabled } from '@/domain/edits/rules';
-import { type Entry, entryKey, standingOf } from '@/domain/rule-list';
+import { deleteEntries, type Entry, entryKey, standingOf } from '@/domain/rule-list';
 import { summarize } from '@/domain/rule-summary';
 import { formatShortDate } from '@/domain/time/format';
 import { useEngineState } from '@/hooks/engine-provider';
@@ -70,10 +70,10 @@ export const EntryCard = memo(function EntryCard({ entry }: { entry: Entry }): R
     if (editable) return 'rule' in entry ? <RuleSwitch rule={entry.rule} /> : undefined;
     return (
       <DeleteButton
-        entries={[entry]}
+        edit={deleteEntries([entry])}
         label={`Delete ${headline}, ${detail}`}
         question={`Delete this ${name.toLowerCase()}?`}
-        message={`${headline}, ${detail}. ${active ? 'Its alarms stop at once.' : "This can't be undone."}`}
+        consequence={`${headline}, ${detail}. ${active ? 'Its alarms stop at once.' : "This can't be undone."}`}
       />
     );
   }

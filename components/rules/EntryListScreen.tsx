@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { goBack } from '@/components/ui/go-back';
 import { Screen } from '@/components/ui/Screen';
 import { SPACE } from '@/constants/scales';
-import { ENTRY_KINDS, entryKey } from '@/domain/rule-list';
+import { deleteEntries, ENTRY_KINDS, entryKey } from '@/domain/rule-list';
 import { useRuleList } from '@/hooks/use-rule-list';
 
 import { DeleteButton } from './DeleteButton';
@@ -43,10 +43,10 @@ export function EntryListScreen({ list }: { list: string }): ReactElement {
       contentStyle={styles.body}
       trailing={
         <DeleteButton
-          entries={entries}
+          edit={deleteEntries(entries)}
           label="Delete all"
           question={entries.length === 1 ? 'Delete this one?' : `Delete all ${entries.length}?`}
-          message={`${kind ? 'Their dates will follow your other rules.' : 'No coming alarm changes.'} This can't be undone.`}
+          consequence={`${kind ? 'Their dates will follow your other rules.' : 'No coming alarm changes.'} This can't be undone.`}
         />
       }
     >

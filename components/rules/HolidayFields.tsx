@@ -3,18 +3,17 @@ import Globe from 'lucide-react-native/icons/globe';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
+import { Footnote } from '@/components/day/Footnote';
 import { CheckRow } from '@/components/ui/CheckRow';
 import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { nextOfEachHoliday } from '@/domain/coming-holidays';
+import { nextOfEachHoliday } from '@/domain/holiday-choices';
 import { formatShortDate } from '@/domain/time/format';
 import { useEngineState } from '@/hooks/engine-provider';
 import { useLocale, useToday } from '@/hooks/use-app-state';
 import type { RuleDraft } from '@/hooks/use-rule-draft';
 import { regionName } from '@/services/regions';
-
-import { Hint } from './Hint';
 
 const TICK_LIST = 'I work this holiday';
 
@@ -36,11 +35,11 @@ export function HolidayFields({ draft }: { draft: RuleDraft }): ReactElement {
         />
       </Group>
       {holidays.length === 0 ? (
-        <Hint>Sunfetch has no holiday dates here. Choose a region to see its holidays.</Hint>
+        <Footnote>Sunfetch has no holiday dates here. Choose a region to see its holidays.</Footnote>
       ) : (
         <>
           <SectionLabel>{TICK_LIST}</SectionLabel>
-          <Hint>A ticked holiday rings like any other day, every year.</Hint>
+          <Footnote>A ticked holiday rings like any other day, every year.</Footnote>
           <View role="group" aria-label={TICK_LIST}>
             <Group>
               {holidays.map(({ key, date }) => (

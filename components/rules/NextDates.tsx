@@ -1,35 +1,43 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 
+import { Footnote } from '@/components/day/Footnote';
 import { ruleEditorLink } from '@/components/editor/editor-links';
 import { Notice } from '@/components/ui/Notice';
+import { sourcePhrase } from '@/domain/day/explain';
 import { ruleName } from '@/domain/describe';
-import { decidedDates, describeSample, nthWeekOverlap, type Reach } from '@/domain/rule-reach';
+import {
+  decidedDates,
+  describeSample,
+  firstOutranked,
+  nthWeekOverlap,
+  type Reach,
+} from '@/domain/rule-reach';
 import { formatShortDate } from '@/domain/time/format';
 import { useToday } from '@/hooks/use-app-state';
-
-import { Hint } from './Hint';
 
 /** The next dates that the draft would decide, and any that it shares with another nth-week rule. */
 export const NextDates = memo(function NextDates({ reach }: { reach: Reach }): ReactElement {
   const today = useToday();
   const { kind, time } = reach.rule;
-  const dates = decidedDates(reach).map((date) => formatShortDate(date, today));
+  const decided = decidedDates(reach);
+  const dates = decided.map((date) => formatShortDate(date, today));
+  const lost = firstOutranked(reach);
+  // Explains a gap in the dates on show, and no later one.
+  const gap =
+    lost && lost.date <= (decided.at(-1) ?? lost.date)
+      ? `\n${formatShortDate(lost.date, today)} follows ${sourcePhrase(lost.by)} instead.`
+      : '';
   const older = kind === 'nthWeek' && nthWeekOverlap(reach, 'older');
   const newer = kind === 'nthWeek' && nthWeekOverlap(reach, 'newer');
 
   return (
     <>
-      {dates.length > 0 && <Hint>{`${time === null ? 'Next OFF' : 'Next'}: ${dates.join(' · ')}`}</Hint>}
+      {dates.length > 0 && (
+        <Footnote>{`${time === null ? 'Next OFF' : 'Next'}: ${dates.join(' · ')}${gap}`}</Footnote>
+      )}
       {dates.length === 0 && !older && (
-        <Notice
-          kind="warning"
-          text={
-            kind === 'holiday'
-              ? 'No holiday in the coming year follows this rule.'
-              : 'A higher rule decides every one of these dates in the coming year.'
-          }
-        />
+        <Notice kind="warning" text={`This rule decides no date in the coming year.${gap}`} />
       )}
       {older && (
         <Notice

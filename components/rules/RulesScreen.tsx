@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { Footnote } from '@/components/day/Footnote';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -11,7 +12,6 @@ import { usePremiumGate } from '@/hooks/use-premium-gate';
 import { useRuleList } from '@/hooks/use-rule-list';
 
 import { EntryGroup } from './EntryGroup';
-import { Hint } from './Hint';
 import { KindRows } from './KindRows';
 import { Starters } from './Starters';
 import { useNewEntry } from './use-new-entry';
@@ -35,11 +35,11 @@ export function RulesScreen(): ReactElement {
   return (
     <Screen title="Rules" add={{ label: 'Add rule', onPress: () => add('weekday') }}>
       <WeekStrip />
-      <Hint>
+      <Footnote>
         {onRota
-          ? 'Your rota outranks these days while it runs. Higher rules win.'
+          ? 'Higher rules win, so your rota replaces this week.'
           : `Tap a day to ${used.length > 0 ? 'change it. Higher rules win.' : 'set its alarm, or start below.'}`}
-      </Hint>
+      </Footnote>
       {lapsedKind && (
         <Notice
           kind="warning"

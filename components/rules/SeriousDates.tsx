@@ -40,7 +40,7 @@ export const SeriousDates = memo(function SeriousDates({ reach }: { reach: Reach
     <GroupSection>
       <Text variant="detail">
         {covered.dates.length > 0
-          ? `Serious on ${describeSample(covered, today)}.`
+          ? `Serious on ${describeSample(covered, today, premium ? undefined : 'then at most once a month')}.`
           : 'None of its dates in the coming year rings as Serious.'}
       </Text>
       {regular.dates.length > 0 && (

@@ -1,9 +1,12 @@
 import type { Href } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
+import { DatePicker } from '@/components/editor/DateField';
+import { Sheet } from '@/components/ui/Sheet';
 import type { EntryKind } from '@/domain/rule-list';
+import { useToday } from '@/hooks/use-app-state';
+import type { LocalDate } from '@/types/fields';
 
-import { OverrideDateSheet } from './OverrideDateSheet';
 import { useKindGate } from './use-kind-gate';
 
 const EDITORS: Record<Exclude<EntryKind, 'override'>, Href> = {
@@ -24,17 +27,20 @@ interface NewEntry {
 /** Leads to the editor for a new record of any kind, by way of Premium where the kind is locked. */
 export function useNewEntry(go: (editor: Href) => void): NewEntry {
   const gate = useKindGate();
+  const today = useToday();
   const [pickingDate, setPickingDate] = useState(false);
+
+  function override(date: LocalDate): void {
+    setPickingDate(false);
+    go({ pathname: '/override/[date]', params: { date } });
+  }
+
   return {
     add: (kind) => gate(kind, () => (kind === 'override' ? setPickingDate(true) : go(EDITORS[kind]))),
-    datePicker: pickingDate && (
-      <OverrideDateSheet
-        onClose={() => setPickingDate(false)}
-        onPick={(date) => {
-          setPickingDate(false);
-          go({ pathname: '/override/[date]', params: { date } });
-        }}
-      />
+    datePicker: (
+      <Sheet visible={pickingDate} title="Override which date?" onClose={() => setPickingDate(false)}>
+        <DatePicker first={null} earliest={today} onPick={override} />
+      </Sheet>
     ),
   };
 }
