@@ -9,13 +9,6 @@ import { useEngine } from '@/hooks/engine-provider';
 import { type Action, useToast } from '@/hooks/toast-provider';
 import { useSave } from '@/hooks/use-save';
 
-const REMEDIES: Record<Remedy, { label: string; route?: Href }> = {
-  retry: { label: 'Retry' },
-  checkRules: { label: 'Review alarms', route: '/rules' },
-  alarmCheck: { label: 'Open Alarm check', route: '/alarm-check' },
-  renew: { label: 'Renew', route: '/premium' },
-};
-
 interface WarningCardProps {
   warning: Warning;
   secondaryAction?: Action;
@@ -36,8 +29,7 @@ export function WarningCard({ warning, secondaryAction, onLeave }: WarningCardPr
     if (unreadable.length > 0 || saveFailed) toast.show("That didn't work. Restarting your phone may help.");
   }
 
-  function follow(route: Href | undefined): void {
-    if (!route) return void retry();
+  function open(route: Href): void {
     onLeave?.();
     router.navigate(route);
   }
@@ -48,12 +40,20 @@ export function WarningCard({ warning, secondaryAction, onLeave }: WarningCardPr
     else void engine.act(what === 'missed' ? dismissMissed : dismissDamage);
   }
 
+  const remedies: Record<Remedy, Action> = {
+    retry: { label: 'Retry', onPress: () => void retry() },
+    checkRules: { label: 'Review alarms', onPress: () => open('/rules') },
+    alarmCheck: { label: 'Alarm check', onPress: () => open('/alarm-check') },
+    allowMotion: { label: 'Allow motion', onPress: () => void engine.device.access.openSettings('motion') },
+    renew: { label: 'Renew', onPress: () => open('/premium') },
+  };
+
   return (
     <Notice
       kind={level === 'standing' ? 'warning' : level}
       title={title}
       text={text}
-      action={remedy && { label: REMEDIES[remedy].label, onPress: () => follow(REMEDIES[remedy].route) }}
+      action={remedy && remedies[remedy]}
       secondaryAction={secondaryAction}
       onDismiss={dismissal && (() => dismiss(dismissal))}
     />

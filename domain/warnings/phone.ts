@@ -24,6 +24,6 @@ export function motionWarning({ motion, outlook, today }: WarningInput): Warning
 
   const text = `Steps can't be counted, so your Serious Alarm on ${formatShortDate(day.date, today)} will ring as a regular alarm.`;
   return block === 'denied'
-    ? { topic: 'motion', level: 'warning', title: 'Motion access is off', text, remedy: 'alarmCheck' }
+    ? { topic: 'motion', level: 'warning', title: 'Motion access is off', text, remedy: 'allowMotion' }
     : { topic: 'motion', level: 'standing', title: 'No step counter for Serious Alarm', text };
 }

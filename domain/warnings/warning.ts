@@ -18,7 +18,7 @@ export interface WarningInput extends OutlookInput {
 /** Most urgent first. A standing warning is one that the user can do nothing about, so it is there every day. */
 export const WARNING_LEVELS = ['error', 'warning', 'info', 'standing'] as const;
 
-export type Remedy = 'retry' | 'checkRules' | 'alarmCheck' | 'renew';
+export type Remedy = 'retry' | 'checkRules' | 'alarmCheck' | 'allowMotion' | 'renew';
 export type Dismissal = 'missed' | 'damage' | 'lapse';
 
 export interface ChangedDate {
