@@ -7,6 +7,11 @@ import { rotaRule } from '../support/schedule';
 
 type Phone = Awaited<ReturnType<typeof install>>;
 
+const overrides = [
+  { date: '2027-04-05', time: '05:00', serious: null },
+  { date: '2027-04-06', time: null, serious: null },
+];
+
 function warningsOn(phone: Phone, changes = {}) {
   const state = { ...phone.state(), ...changes };
   return calendarWarnings(state, alarmChecks({ ...state, platform: phone.engine.device.platform }));
@@ -25,7 +30,13 @@ test('a phone in good order has none, and battery saving is left to Alarm check'
 
 test('the most urgent comes first, and what cannot be fixed last', async () => {
   const conditions = { alarmVolume: 0.1, silentModeSupported: false };
-  const phone = await install({ platform: 'android', owns: 'monthly', rules: [DAILY_SERIOUS], conditions });
+  const phone = await install({
+    platform: 'android',
+    owns: 'monthly',
+    rules: [DAILY_SERIOUS],
+    overrides,
+    conditions,
+  });
   await phone.advanceTo(march(2, '12:00'));
   await phone.store.lapse();
   for (const name of ['motion', 'exactAlarms', 'notifications'] as const)
@@ -76,11 +87,6 @@ test('motion matters only in the two weeks before a Serious alarm', async () => 
 });
 
 describe('Premium', () => {
-  const overrides = [
-    { date: '2027-04-05', time: '05:00', serious: null },
-    { date: '2027-04-06', time: null, serious: null },
-  ];
-
   test('a lapse names the first date that changes, and is told again after the next lapse', async () => {
     const phone = await install({ owns: 'monthly', overrides });
     await phone.store.lapse();
