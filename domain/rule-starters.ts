@@ -2,8 +2,8 @@ import type { LocalDate } from '@/types/fields';
 import type { HolidayTable } from '@/types/holiday';
 import type { Rule, SimpleRule } from '@/types/rule';
 
+import { comingHolidays } from './coming-holidays';
 import { MON_TO_FRI, weekdayHolder, WEEKEND } from './rule-draft';
-import { upcomingHolidays } from './upcoming-holidays';
 
 export type Starter = Pick<SimpleRule, 'kind' | 'weekdays' | 'time'> & { purpose: string };
 
@@ -17,7 +17,7 @@ const STARTERS: Starter[] = [
 export function startersOnOffer(rules: readonly Rule[], holidays: HolidayTable, today: LocalDate): Starter[] {
   return STARTERS.filter(({ kind, weekdays }) =>
     kind === 'holiday'
-      ? !rules.some((rule) => rule.kind === kind) && upcomingHolidays(holidays, today, 1).length > 0
+      ? !rules.some((rule) => rule.kind === kind) && comingHolidays(holidays, today).length > 0
       : !weekdays.some((day) => weekdayHolder(rules, day)),
   );
 }

@@ -2,13 +2,13 @@ import type { LocalDate } from '@/types/fields';
 import type { HolidayTable } from '@/types/holiday';
 import type { RotaRule } from '@/types/rule';
 
+import { comingHolidays } from './coming-holidays';
 import { timeOrOff } from './day/explain';
 import { describeWeekdays, ruleName, shiftName } from './describe';
 import type { Schedule } from './resolution/schedule';
 import type { Entry } from './rule-list';
 import { daysBetween } from './time/dates';
 import { countOf, formatMonthDay, formatShortDate, formatTime } from './time/format';
-import { upcomingHolidays } from './upcoming-holidays';
 
 export interface SummaryContext {
   schedule: Schedule;
@@ -30,7 +30,7 @@ function joined(...parts: (string | false | null | undefined)[]): string {
 }
 
 function holidayDetail(id: string, { schedule, holidays, regionName, today }: SummaryContext): string {
-  const coming = upcomingHolidays(holidays, today, Infinity);
+  const coming = comingHolidays(holidays, today);
   if (coming.length === 0) return joined(regionName, 'No holiday dates');
   const next = coming.find(({ date }) => schedule.day(date).winner?.source.id === id);
   return joined(regionName, next && `next on ${formatMonthDay(next.date, today)}`);

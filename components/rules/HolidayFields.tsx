@@ -8,7 +8,7 @@ import { CheckRow } from '@/components/ui/CheckRow';
 import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { nextOfEachHoliday } from '@/domain/holiday-choices';
+import { nextOfEachHoliday } from '@/domain/coming-holidays';
 import { formatShortDate } from '@/domain/time/format';
 import { useEngineState } from '@/hooks/engine-provider';
 import { useLocale, useToday } from '@/hooks/use-app-state';
