@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 
 import { AlarmsSection } from '@/components/day/AlarmsSection';
 import { DayActions } from '@/components/day/DayActions';
-import { Footnote } from '@/components/day/Footnote';
 import { HolidayCard } from '@/components/day/HolidayCard';
 import { LapsedSection } from '@/components/day/LapsedSection';
 import { MissingDate } from '@/components/day/MissingDate';
 import { SeriousSection } from '@/components/day/SeriousSection';
+import { Hint } from '@/components/rules/Hint';
 import { Screen } from '@/components/ui/Screen';
 import { dayTitle } from '@/domain/day/explain';
 import { isCalendarDate } from '@/domain/time/dates';
@@ -28,11 +28,7 @@ export function DayScreen(): ReactElement {
       <AlarmsSection day={day} past={past} />
       {!premium && !past && <LapsedSection day={day} />}
       <SeriousSection day={day} past={past} />
-      {past ? (
-        <Footnote>This date has passed, so it can no longer be changed.</Footnote>
-      ) : (
-        <DayActions day={day} />
-      )}
+      {past ? <Hint>This date has passed, so it can no longer be changed.</Hint> : <DayActions day={day} />}
     </Screen>
   );
 }

@@ -3,11 +3,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { KINDS } from '@/components/rules/kinds';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TimeText } from '@/components/ui/TimeText';
-import { type ColorRole, SHIFT_COLORS } from '@/constants/colors';
+import { SHIFT_COLORS } from '@/constants/colors';
 import { SPACE } from '@/constants/scales';
 import { timeOrOff } from '@/domain/day/explain';
 import type { Source } from '@/domain/resolution/claim';
@@ -15,16 +16,6 @@ import { shiftColorName } from '@/domain/shift-color';
 import { useTheme } from '@/hooks/theme-provider';
 import { useLocale } from '@/hooks/use-app-state';
 import type { LocalTime } from '@/types/fields';
-
-const BARS: Record<Source['kind'], ColorRole> = {
-  override: 'sun',
-  timeOff: 'outline',
-  holiday: 'holiday',
-  nthWeek: 'success',
-  rota: 'outline',
-  weekday: 'primary',
-  extra: 'tertiary',
-};
 
 interface TimeCardProps {
   /** Null is OFF. */
@@ -58,7 +49,7 @@ export function TimeCard({
   const shift = source && 'shift' in source ? source.shift : null;
   const bar = shift
     ? SHIFT_COLORS[shiftColorName(shift)][scheme].color
-    : colors[source ? BARS[source.kind] : 'outline'];
+    : colors[source ? KINDS[source.kind].bar : 'outline'];
 
   return (
     <Card testID="time-card" bar={bar} onPress={link ? () => router.push(link) : undefined} {...card}>
