@@ -79,7 +79,7 @@ export function DatePicker({ first, last = first, earliest = '', onPick }: DateP
     const disabled = date < earliest;
     return (
       <Touchable
-        aria-label={`${formatLongDate(date)}, ${yearOf(date)}${date === today ? ', today' : ''}${chosen ? ', chosen' : ''}`}
+        aria-label={`${formatLongDate(date)}, ${yearOf(date)}${date === today ? ', current date' : ''}${chosen ? ', chosen' : ''}`}
         disabled={disabled}
         onPress={() => onPick(date)}
         style={styles.day}

@@ -1,0 +1,1 @@
+export { RotaScreen as default } from '@/components/rota/RotaScreen';

@@ -1,0 +1,1 @@
+export { TimeOffScreen as default } from '@/components/time-off/TimeOffScreen';

@@ -1,0 +1,35 @@
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import Paintbrush from 'lucide-react-native/icons/paintbrush';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Footnote } from '@/components/day/Footnote';
+import { PatternGallery } from '@/components/rota/PatternGallery';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { SPACE } from '@/constants/scales';
+
+interface FirstStepProps {
+  onPick: (pattern: string) => void;
+  onPaint: () => void;
+  onType: () => void;
+}
+
+export function FirstStep({ onPick, onPaint, onType }: FirstStepProps): ReactElement {
+  const look = { variant: 'tonal', size: 'small', style: styles.way } as const;
+  return (
+    <Screen title="New rota" leading="close">
+      <Footnote>Pick the pattern you work, or make your own.</Footnote>
+      <View style={styles.ways}>
+        <Button label="Paint days" icon={Paintbrush} onPress={onPaint} {...look} />
+        <Button label="Type letters" icon={Keyboard} onPress={onType} {...look} />
+      </View>
+      <PatternGallery onPick={onPick} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  ways: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  way: { flexGrow: 1 },
+});

@@ -1,0 +1,108 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+
+import { Footnote } from '@/components/day/Footnote';
+import { ruleEditorLink } from '@/components/editor/editor-links';
+import { EditorScreen } from '@/components/editor/EditorScreen';
+import { CycleFields } from '@/components/rota/CycleFields';
+import { DateFields } from '@/components/rota/DateFields';
+import { FirstStep } from '@/components/rota/FirstStep';
+import { LapsedRota } from '@/components/rota/LapsedRota';
+import { LapsedScreen } from '@/components/rota/LapsedScreen';
+import { MonthPreview } from '@/components/rota/MonthPreview';
+import { RotaOptions } from '@/components/rota/RotaOptions';
+import { ShiftFields } from '@/components/rota/ShiftFields';
+import { Notice } from '@/components/ui/Notice';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { ruleName } from '@/domain/describe';
+import type { Edit, Refusal } from '@/domain/edits/edit';
+import { deleteRule } from '@/domain/edits/rules';
+import { anchorError, askedDate, pickPattern, typingError } from '@/domain/rota/draft';
+import { dayOneNote } from '@/domain/rota/first-day';
+import { handOverNote } from '@/domain/rota/wording';
+import { addDays } from '@/domain/time/dates';
+import { formatMonthDay } from '@/domain/time/format';
+import type { Action } from '@/hooks/toast-provider';
+import { useIsPremium, useToday } from '@/hooks/use-app-state';
+import { usePreview } from '@/hooks/use-preview';
+import { useRotaDraft } from '@/hooks/use-rota-draft';
+import type { RotaRule } from '@/types/rule';
+
+export function RotaEditor({ saved }: { saved?: RotaRule }): ReactElement {
+  const today = useToday();
+  const premium = useIsPremium();
+  const { draft, change, rota, dirty, save, previous, saveEndingPrevious } = useRotaDraft(saved);
+  const preview = usePreview(saveEndingPrevious);
+  const [step, setStep] = useState<'choosing' | 'editing' | 'typing'>(saved ? 'editing' : 'choosing');
+  const [askingDay, setAskingDay] = useState(false);
+
+  const remove = saved && {
+    label: 'Delete rota',
+    question: `Delete the ${ruleName(saved)}?`,
+    consequence: 'Its dates will follow your other rules, or be OFF.',
+    edit: deleteRule(saved.id),
+  };
+
+  function pick(pattern: string): void {
+    change(pickPattern(pattern, today));
+    setStep('editing');
+    setAskingDay(true);
+  }
+
+  function wayOut(refusal: Refusal, saveInstead: (edit: Edit) => void): Action | undefined {
+    if (refusal.reason !== 'clash' || refusal.rule.kind !== 'rota') return undefined;
+    const other = refusal.rule;
+    if (other.startDate === rota.startDate) {
+      return { label: 'Open the other rota', onPress: () => router.push(ruleEditorLink(other)) };
+    }
+    const isOlder = other.startDate < rota.startDate;
+    const endDate = addDays((isOlder ? rota : other).startDate, -1);
+    const last = formatMonthDay(endDate, today);
+    return isOlder
+      ? { label: `End the old rota on ${last}`, onPress: () => saveInstead(saveEndingPrevious) }
+      : { label: `End this rota on ${last}`, onPress: () => change({ endDate }) };
+  }
+
+  if (saved && remove && !premium) {
+    return (
+      <LapsedScreen title="Shift rota" feature="rota" remove={remove}>
+        <LapsedRota rota={saved} />
+      </LapsedScreen>
+    );
+  }
+
+  if (step === 'choosing') {
+    return <FirstStep onPick={pick} onPaint={() => setStep('editing')} onType={() => setStep('typing')} />;
+  }
+
+  const note = dayOneNote(draft, rota, today);
+  return (
+    <EditorScreen
+      title={saved ? 'Shift rota' : 'New rota'}
+      feature="rota"
+      edit={save}
+      dirty={dirty}
+      inputError={typingError(draft) ?? anchorError(draft)}
+      remove={remove}
+      refusalAction={wayOut}
+    >
+      {!draft.enabled && (
+        <Notice
+          kind="warning"
+          text="This rota is switched off, so it does not ring."
+          action={{ label: 'Switch it on', onPress: () => change({ enabled: true }) }}
+        />
+      )}
+      <CycleFields draft={draft} change={change} typing={step === 'typing'} onPick={pick} />
+      <SectionLabel>Alarms</SectionLabel>
+      <ShiftFields draft={draft} change={change} />
+      <SectionLabel>Dates</SectionLabel>
+      <DateFields draft={draft} change={change} asking={askingDay} onAsking={setAskingDay} />
+      {note && <Footnote>{note}</Footnote>}
+      {previous && <Notice text={handOverNote(previous, rota, today)} />}
+      <SectionLabel>Preview</SectionLabel>
+      <MonthPreview preview={preview} from={askedDate(draft, today)} />
+      <RotaOptions draft={draft} change={change} />
+    </EditorScreen>
+  );
+}

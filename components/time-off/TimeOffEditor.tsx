@@ -1,0 +1,73 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { shallow } from 'zustand/shallow';
+
+import { EditorScreen } from '@/components/editor/EditorScreen';
+import { LapsedScreen } from '@/components/rota/LapsedScreen';
+import { LapsedTimeOff } from '@/components/time-off/LapsedTimeOff';
+import { RangeField } from '@/components/time-off/RangeField';
+import { TimeOffOutcome } from '@/components/time-off/TimeOffOutcome';
+import { TextField } from '@/components/ui/TextField';
+import { deleteTimeOff, saveTimeOff } from '@/domain/edits/exceptions';
+import { labelError } from '@/domain/label-error';
+import type { RangeChoice } from '@/domain/time-off';
+import { useEngine } from '@/hooks/engine-provider';
+import { useIsPremium, useToday } from '@/hooks/use-app-state';
+import { usePreview } from '@/hooks/use-preview';
+import type { TimeOff } from '@/types/exceptions';
+
+const NO_DATES = { startDate: '', endDate: '' };
+
+export function TimeOffEditor({ saved }: { saved?: TimeOff }): ReactElement {
+  const { device } = useEngine();
+  const today = useToday();
+  const premium = useIsPremium();
+  const [initial] = useState(() => saved ?? { id: device.newId(), label: '', ...NO_DATES });
+  const [label, setLabel] = useState(initial.label);
+  // Of time off that has begun, it is the end that moves.
+  const [choice, setChoice] = useState<RangeChoice>({
+    range: saved ?? null,
+    picking: saved && saved.startDate <= today ? 'endDate' : 'startDate',
+  });
+  const { range } = choice;
+  const draft = useMemo(() => ({ ...initial, ...range, label }), [initial, range, label]);
+  const edit = useMemo(() => saveTimeOff(draft), [draft]);
+  // The name changes nothing that rings.
+  const preview = usePreview(useMemo(() => saveTimeOff({ ...initial, ...range }), [initial, range]));
+
+  const remove = saved && {
+    label: 'Delete time off',
+    question: 'Delete this time off?',
+    consequence: 'Your usual alarms will ring on its days.',
+    edit: deleteTimeOff(saved.id),
+  };
+
+  if (saved && remove && !premium) {
+    return (
+      <LapsedScreen title="Time off" feature="timeOff" remove={remove}>
+        <LapsedTimeOff timeOff={saved} />
+      </LapsedScreen>
+    );
+  }
+
+  return (
+    <EditorScreen
+      title={saved ? 'Time off' : 'New time off'}
+      feature="timeOff"
+      edit={edit}
+      dirty={!shallow(draft, initial)}
+      inputError={range ? null : 'Tap your first day off on the calendar.'}
+      remove={remove}
+    >
+      <RangeField value={choice} onChange={setChoice} />
+      {range && preview.ok && <TimeOffOutcome outlook={preview.outlook} range={range} />}
+      <TextField
+        label="Name (optional)"
+        value={label}
+        onChangeText={setLabel}
+        error={labelError(label)}
+        placeholder="Like Summer leave"
+        enterKeyHint="done"
+      />
+    </EditorScreen>
+  );
+}
