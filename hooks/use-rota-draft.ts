@@ -2,16 +2,14 @@ import { useMemo, useState } from 'react';
 
 import { type Edit, together } from '@/domain/edits/edit';
 import { saveRotaEndingPrevious, saveRule } from '@/domain/edits/rules';
-import { defaultSnooze } from '@/domain/resolution/rule-book';
 import { rulesOfKind } from '@/domain/resolution/rules-of-kind';
-import { type DraftChange, draftOf, type RotaDraft, typingError } from '@/domain/rota/draft';
+import { blankRota, type DraftChange, draftOf, type RotaDraft, typingError } from '@/domain/rota/draft';
 import { canHandOver, carrySwaps, rotaOf } from '@/domain/rota/save';
-import { timestampOf } from '@/domain/time/dates';
-import type { Engine } from '@/services/engine';
-import { OFF_CODE, type RotaRule } from '@/types/rule';
+import type { RotaRule } from '@/types/rule';
 
-import { useEngine, useEngineState } from './engine-provider';
+import { useEngineState } from './engine-provider';
 import { useToday } from './use-app-state';
+import { useBlankRule } from './use-blank-rule';
 
 export interface DraftProps {
   draft: RotaDraft;
@@ -28,31 +26,11 @@ interface RotaEditing extends DraftProps {
   saveEndingPrevious: Edit;
 }
 
-function blankRota({ device, store }: Engine): RotaRule {
-  const { now, today, data } = store.getState();
-  return {
-    id: device.newId(),
-    kind: 'rota',
-    weekdays: [],
-    weeks: [],
-    time: null,
-    serious: false,
-    enabled: true,
-    createdAt: timestampOf(now),
-    ...defaultSnooze(data.settings),
-    startDate: today,
-    endDate: null,
-    pattern: OFF_CODE.repeat(7),
-    shifts: [],
-    ringsOnHolidays: true,
-  };
-}
-
 export function useRotaDraft(saved: RotaRule | undefined): RotaEditing {
-  const engine = useEngine();
+  const blank = useBlankRule();
   const today = useToday();
   const rules = useEngineState((state) => state.data.rules);
-  const [initial] = useState(() => draftOf(saved ?? blankRota(engine), today));
+  const [initial] = useState(() => draftOf(saved ?? blankRota(blank, today), today));
   const [draft, setDraft] = useState(initial);
 
   return useMemo(() => {

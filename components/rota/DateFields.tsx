@@ -1,9 +1,10 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { Footnote } from '@/components/day/Footnote';
-import { DateField } from '@/components/editor/DateField';
+import { DateField, DatePicker } from '@/components/editor/DateField';
 import { CycleGrid } from '@/components/rota/CycleGrid';
 import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
@@ -11,7 +12,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { shiftName } from '@/domain/describe';
 import { askedDate, askedDay, setCycleDay, setStartDate, shiftsInUse } from '@/domain/rota/draft';
 import { cycleDayHint } from '@/domain/rota/wording';
-import { formatMonthDay } from '@/domain/time/format';
+import { formatMonthDay, formatShortDate } from '@/domain/time/format';
 import { useToday } from '@/hooks/use-app-state';
 import type { DraftProps } from '@/hooks/use-rota-draft';
 
@@ -30,8 +31,14 @@ export function DateFields({ draft, change, asking, onAsking }: DateFieldsProps)
   const day = askedDay(draft, today);
   const shift = day && shifts.find(({ code }) => code === pattern[day - 1]);
   const otherDate = date === today ? null : formatMonthDay(date, today);
-  const startField = (
-    <DateField title="Start date" value={startDate} onChange={(start) => change(setStartDate(start))} />
+  const [pickingStart, setPickingStart] = useState(false);
+  const startRow = (
+    <Row
+      icon={CalendarDays}
+      title="Start date"
+      value={formatShortDate(startDate, today)}
+      onPress={() => setPickingStart(true)}
+    />
   );
 
   return (
@@ -47,7 +54,7 @@ export function DateFields({ draft, change, asking, onAsking }: DateFieldsProps)
             : { title: 'Which day are you on?', subtitle: 'The cycle is shorter now', tint: 'error' })}
           onPress={() => onAsking(true)}
         />
-        {startField}
+        {startRow}
         <DateField
           icon={CalendarOff}
           title="End date"
@@ -70,7 +77,16 @@ export function DateFields({ draft, change, asking, onAsking }: DateFieldsProps)
           }}
         />
         <Footnote>Does the rota begin on another date?</Footnote>
-        <Group>{startField}</Group>
+        <Group>{startRow}</Group>
+      </Sheet>
+      <Sheet visible={pickingStart} title="Start date" onClose={() => setPickingStart(false)}>
+        <DatePicker
+          first={startDate}
+          onPick={(start) => {
+            change(setStartDate(start));
+            setPickingStart(false);
+          }}
+        />
       </Sheet>
     </>
   );

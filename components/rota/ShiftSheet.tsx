@@ -38,7 +38,7 @@ export function ShiftSheet({ opened, others, onKeep, onRemove, onClose }: ShiftS
   // With its colour named, a shift keeps it under a new letter.
   const initial = { ...opened, color: shiftColorName(opened) };
   const [shift, setShift] = useState<DraftShift>(initial);
-  const [ownLetter, setOwnLetter] = useState(false);
+  const [ownLetter, setOwnLetter] = useState(opened.code !== letterFor(opened.name, others));
   const [timeError, setTimeError] = useState<string | null>(null);
   const [tried, setTried] = useState(false);
   const [leaving, setLeaving] = useState(false);
@@ -79,7 +79,9 @@ export function ShiftSheet({ opened, others, onKeep, onRemove, onClose }: ShiftS
           <TextField
             label="Name"
             defaultValue={opened.name}
-            onChangeText={(name) => set(ownLetter ? { name } : { name, code: letterFor(name, others) })}
+            onChangeText={(name) =>
+              set(ownLetter ? { name } : { name, code: letterFor(name + opened.code, others) })
+            }
             aria-invalid={tried && errors.name !== null}
             placeholder="Like Late or On call"
             enterKeyHint="done"

@@ -1,6 +1,6 @@
 import { USUAL_SHIFTS } from '@/constants/rota-patterns';
 import type { LocalDate } from '@/types/fields';
-import { OFF_CODE, type RotaRule, type Shift } from '@/types/rule';
+import { OFF_CODE, type RotaRule, type Rule, type Shift } from '@/types/rule';
 
 import { daysBetween, weekdayOf } from '../time/dates';
 import { parsePattern } from './parse-pattern';
@@ -30,6 +30,11 @@ export function askedDate({ startDate, endDate }: RotaRule, today: LocalDate): L
 /** From 1. */
 export function cycleDayOn({ anchor, pattern: { length } }: RotaDraft, date: LocalDate): number {
   return ((((anchor.day - 1 + daysBetween(anchor.date, date)) % length) + length) % length) + 1;
+}
+
+export function blankRota(blank: Rule, today: LocalDate): RotaRule {
+  const cycle = { startDate: today, endDate: null, pattern: OFF_CODE.repeat(7), shifts: [] };
+  return { ...blank, ...cycle, kind: 'rota', weekdays: [], time: null, ringsOnHolidays: true };
 }
 
 export function draftOf(rota: RotaRule, today: LocalDate): RotaDraft {

@@ -41,6 +41,7 @@ export function putShift(shift: DraftShift, was: string): DraftChange {
       shifts: [...draft.shifts.filter((other) => other.code !== was), shift],
       pattern: [...draft.pattern].map((code) => (code === was ? shift.code : code)).join(''),
       typed: null,
+      trimmed: '',
     };
     // Text that was refused may have been waiting for this very letter.
     return draft.typed !== null && typingError(draft) ? typePattern(draft.typed)(changed) : changed;
@@ -48,5 +49,10 @@ export function putShift(shift: DraftShift, was: string): DraftChange {
 }
 
 export function removeShift(code: string): DraftChange {
-  return (draft) => ({ ...draft, shifts: draft.shifts.filter((shift) => shift.code !== code) });
+  return (draft) => ({
+    ...draft,
+    shifts: draft.shifts.filter((shift) => shift.code !== code),
+    typed: null,
+    trimmed: '',
+  });
 }
