@@ -10,17 +10,18 @@ import { useJustChanged } from '@/hooks/use-just-changed';
 const TROT_MS = 1000;
 /** What the words and buttons need at the usual text size. The picture takes the rest, within bounds. */
 const WORDS_HEIGHT = 550;
-const HEIGHT = { min: 116, max: 400 };
+const HEIGHT = { min: 116, max: 450 };
 
-function useDawnHeight(): number {
+function useRoom(): { picture: number; spare: number } {
   const { height, fontScale } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
-  return clamp(height - top - bottom - WORDS_HEIGHT * fontScale, HEIGHT.min, HEIGHT.max);
+  const room = height - top - bottom - WORDS_HEIGHT * fontScale;
+  return { picture: clamp(room, HEIGHT.min, HEIGHT.max), spare: Math.max(0, room - HEIGHT.max) };
 }
 
 /** The picture over the pages, reaching under the status bar. Each page brings the sun a little higher. */
 export function Dawn({ progress }: { progress: number }): ReactElement {
-  const height = useSafeAreaInsets().top + useDawnHeight();
+  const height = useSafeAreaInsets().top + useRoom().picture;
   const walking = useJustChanged(progress, TROT_MS);
   return (
     <View style={{ height }}>
@@ -30,7 +31,8 @@ export function Dawn({ progress }: { progress: number }): ReactElement {
   );
 }
 
-/** Keeps the pages clear of the picture. */
+/** Keeps the pages clear of the picture and, on a tablet, midway down the rest. */
 export function DawnSpace(): ReactElement {
-  return <View style={{ height: useDawnHeight() }} />;
+  const { picture, spare } = useRoom();
+  return <View style={{ height: picture + spare / 2 }} />;
 }

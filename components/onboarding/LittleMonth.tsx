@@ -54,7 +54,13 @@ export function LittleMonth(): ReactElement {
                   </Text>
                   {tile === SERIOUS && <Paw size={11} />}
                 </View>
-                <Text allowFontScaling={false} variant="label" weight="bold" tone={tile.ink}>
+                <Text
+                  allowFontScaling={false}
+                  variant="label"
+                  weight="bold"
+                  tone={tile.ink}
+                  style={styles.time}
+                >
                   {tile.time}
                 </Text>
               </View>
@@ -76,5 +82,6 @@ const styles = StyleSheet.create({
     aspectRatio: 0.8,
     borderRadius: RADIUS.sm,
   },
+  time: { letterSpacing: -0.4 },
   day: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xxs },
 });

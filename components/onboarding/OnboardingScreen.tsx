@@ -111,7 +111,7 @@ export function OnboardingScreen(): ReactElement {
             pager={pager}
             index={PAGE.serious}
             title="Walk to wake up"
-            text="For a morning you can't miss, turn on a Serious Alarm and help the pup fetch the sun."
+            text="Can't be late? Set a Serious Alarm, and help the pup fetch the sun."
           >
             <SeriousFacts />
           </OnboardingPage>
@@ -119,15 +119,15 @@ export function OnboardingScreen(): ReactElement {
             pager={pager}
             index={PAGE.access}
             title="Let alarms through"
-            text="Sunfetch needs your permission to wake you. It only ever notifies you about your alarms."
+            text="Sunfetch needs your phone's permission to wake you. Here's why."
           >
             <AccessList steps={steps} onAsk={unlessSwiping(ask)} />
           </OnboardingPage>
           <OnboardingPage
             pager={pager}
             index={PAGE.region}
-            title="Sleep in on holidays"
-            text="They're marked on your calendar. Alarms ring on them until you add a holiday rule."
+            title="Know your holidays"
+            text="They show on your calendar, and ring as usual until you add a holiday rule."
           >
             <RegionChoice region={region} onBrowse={unlessSwiping(browse)} />
           </OnboardingPage>

@@ -6,7 +6,7 @@ import Square from 'lucide-react-native/icons/square';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Pup } from '@/components/art/Pup';
 import { Sun } from '@/components/art/Sun';
@@ -24,10 +24,10 @@ import { useAlarmChecks, useCheckFix } from '@/hooks/use-alarm-checks';
 import { useSettingsForm } from '@/hooks/use-settings-form';
 import { useSoundPreview } from '@/hooks/use-sound-preview';
 
+const ROOMY_HEIGHT = 640;
 const ICONS: Record<SoundId, Glyph> = { sunrise: Sunrise, birdsong: Bird, marimba: Music, bugle: Megaphone };
 
 export function SoundScreen(): ReactElement {
-  const styles = useStyles();
   const { settings, change } = useSettingsForm();
   const { playing, play, stop } = useSoundPreview();
   const preview = playing
@@ -37,10 +37,7 @@ export function SoundScreen(): ReactElement {
   return (
     <Screen title="Sound" footer={<Button variant="tonal" {...preview} />}>
       <VolumeWarning />
-      <View style={styles.picture}>
-        <Sun size={128} awake={playing !== null} />
-        <Pup size={124} pose={playing ? 'standing' : 'sleeping'} />
-      </View>
+      <Sleepers awake={playing !== null} />
       <Group radioLabel="Alarm sound">
         {SOUND_IDS.map((soundId) => (
           <RadioRow
@@ -59,6 +56,19 @@ export function SoundScreen(): ReactElement {
       </Group>
       <Footnote>Tap a sound to choose it and hear it. Every alarm uses it.</Footnote>
     </Screen>
+  );
+}
+
+/** A preview wakes them. On a short phone they leave the room to the sounds. */
+function Sleepers({ awake }: { awake: boolean }): ReactElement | null {
+  const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
+  if (height / fontScale < ROOMY_HEIGHT) return null;
+  return (
+    <View style={styles.picture}>
+      <Sun size={128} awake={awake} />
+      <Pup size={124} pose={awake ? 'standing' : 'sleeping'} />
+    </View>
   );
 }
 
