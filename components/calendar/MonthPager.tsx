@@ -86,6 +86,7 @@ const styles = StyleSheet.create({
     // A browser scrolls what is merely hidden, to show a cell that takes the focus while it slides in.
     overflow: Platform.select({ web: 'clip', default: 'hidden' }) as ViewStyle['overflow'],
   },
-  page: { position: 'absolute', inset: 0 },
+  // A phone moves a view without painting it again, but a browser has to be asked.
+  page: { position: 'absolute', inset: 0, ...Platform.select({ web: { willChange: 'transform' } }) },
   margins: { paddingHorizontal: SPACE.sm },
 });

@@ -1,3 +1,4 @@
+import { swipeTurn } from '@/components/calendar/swipe-turn';
 import { rareMarksIn, summarizeDay } from '@/domain/day-summary';
 import { LAST_PAGE, monthOnPage, pageOf, weeksOf } from '@/domain/month-layout';
 import { shiftColorName } from '@/domain/shift-color';
@@ -26,6 +27,16 @@ describe('the layout of a month', () => {
     expect([monthOnPage(0), monthOnPage(LAST_PAGE)]).toEqual(['2000-01', '2099-12']);
     expect(monthOnPage(pageOf('2027-12-31') + 1)).toBe('2028-01');
   });
+});
+
+test.each([
+  ['a slow drag to the left', -120, 0, 1],
+  ['a flick to the right', 30, 800, -1],
+  ['a long drag that recoils', -200, 900, 1],
+  ['a short, slow drag', -60, -50, 0],
+  ['a drag that is thrown back', -120, 2000, 0],
+])('%s (%i pt at %i pt/s) turns %i pages', (_, dragged, velocity, pages) => {
+  expect(swipeTurn(dragged, velocity, 390)).toBe(pages);
 });
 
 describe('a cell', () => {
