@@ -1,10 +1,10 @@
 import { type ReactElement, useMemo } from 'react';
 
 import { AlarmCard } from '@/components/day/AlarmCard';
+import { Footnote } from '@/components/day/Footnote';
 import { OffCard } from '@/components/day/OffCard';
 import { RingCard } from '@/components/day/RingCard';
 import { ShortList } from '@/components/day/ShortList';
-import { Hint } from '@/components/rules/Hint';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { dayEntries } from '@/domain/day/entries';
 import { silencedExtrasNote } from '@/domain/day/explain';
@@ -40,7 +40,7 @@ export function AlarmsSection({ day, past }: { day: ResolvedDay; past: boolean }
         isPinned={({ source }) => source === day.main?.source}
         render={(entry) => <AlarmCard key={entry.source.id} entry={entry} past={past} />}
       />
-      {silenced && <Hint>{silenced}</Hint>}
+      {silenced && <Footnote>{silenced}</Footnote>}
     </>
   );
 }

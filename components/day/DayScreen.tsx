@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 
 import { AlarmsSection } from '@/components/day/AlarmsSection';
 import { DayActions } from '@/components/day/DayActions';
+import { Footnote } from '@/components/day/Footnote';
 import { HolidayCard } from '@/components/day/HolidayCard';
 import { LapsedSection } from '@/components/day/LapsedSection';
 import { MissingDate } from '@/components/day/MissingDate';
 import { SeriousSection } from '@/components/day/SeriousSection';
-import { Hint } from '@/components/rules/Hint';
 import { Screen } from '@/components/ui/Screen';
 import { dayTitle } from '@/domain/day/explain';
 import { isCalendarDate } from '@/domain/time/dates';
@@ -18,6 +18,8 @@ export function DayScreen(): ReactElement {
   const { schedule } = useOutlook();
   const today = useToday();
   const premium = useIsPremium();
+  // The alarms are drawn first, so that opening never waits for the quota's forecast.
+  const opened = useDeferredValue(true, false);
   if (!isCalendarDate(date)) return <MissingDate />;
 
   const day = schedule.day(date);
@@ -26,9 +28,17 @@ export function DayScreen(): ReactElement {
     <Screen key={date} title={dayTitle(date, today)}>
       <HolidayCard day={day} past={past} />
       <AlarmsSection day={day} past={past} />
-      {!premium && !past && <LapsedSection day={day} />}
-      <SeriousSection day={day} past={past} />
-      {past ? <Hint>This date has passed, so it can no longer be changed.</Hint> : <DayActions day={day} />}
+      {opened && (
+        <>
+          {!premium && !past && <LapsedSection day={day} />}
+          <SeriousSection day={day} past={past} />
+          {past ? (
+            <Footnote>This date has passed, so it can no longer be changed.</Footnote>
+          ) : (
+            <DayActions day={day} />
+          )}
+        </>
+      )}
     </Screen>
   );
 }

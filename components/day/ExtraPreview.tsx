@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Hint } from '@/components/rules/Hint';
+import { Footnote } from '@/components/day/Footnote';
 import { Notice } from '@/components/ui/Notice';
 import { nextRingsOf } from '@/domain/day/extra-draft';
 import type { Edit } from '@/domain/edits/edit';
@@ -23,6 +23,7 @@ export function ExtraPreview({ extra, edit }: { extra: ExtraAlarm; edit: Edit })
   const dates = nextRingsOf(extra, outlook, now).map(
     (alarm) => formatShortDate(alarm.date, today) + (ringsAsSerious(outlook, alarm) ? ' (Serious)' : ''),
   );
-  if (dates.length > 0) return <Hint>{`${extra.date ? 'Rings' : 'Next'}: ${dates.join(' · ')}`}</Hint>;
-  return extra.date ? passed : <Hint>Your time off silences it for the coming year.</Hint>;
+  if (dates.length > 0)
+    return <Footnote>{`${extra.date ? 'Rings' : 'Next'}: ${dates.join(' · ')}`}</Footnote>;
+  return extra.date ? passed : <Footnote>Your time off silences it for the coming year.</Footnote>;
 }

@@ -2,13 +2,13 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
+import { Footnote } from '@/components/day/Footnote';
 import { MissingDate } from '@/components/day/MissingDate';
 import { overrideRemoval } from '@/components/day/removals';
 import { SeriousChoice } from '@/components/day/SeriousChoice';
 import { ShiftSwap } from '@/components/day/ShiftSwap';
 import { AlarmTimeField } from '@/components/editor/AlarmTimeField';
 import { EditorScreen } from '@/components/editor/EditorScreen';
-import { Hint } from '@/components/rules/Hint';
 import { Notice } from '@/components/ui/Notice';
 import { claimsOn } from '@/domain/day/entries';
 import { usualNote } from '@/domain/day/explain';
@@ -51,7 +51,7 @@ function OverrideEditor({ date, seriousOff }: { date: LocalDate; seriousOff: boo
       remove={existed ? overrideRemoval(date) : undefined}
     >
       {date < today && <Notice kind="warning" text="This day is over. Pick a later one on the Calendar." />}
-      <Hint>{usualNote(day, hour12)}</Hint>
+      <Footnote>{usualNote(day, hour12)}</Footnote>
       {shifts.length > 0 && (
         <ShiftSwap
           shifts={shifts}

@@ -4,8 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { SPACE } from '@/constants/scales';
 import { shiftName } from '@/domain/describe';
-import { formatTime } from '@/domain/time/format';
-import { useLocale } from '@/hooks/use-app-state';
 import type { Shift } from '@/types/rule';
 
 interface ShiftSwapProps {
@@ -15,13 +13,12 @@ interface ShiftSwapProps {
 }
 
 export function ShiftSwap({ shifts, code, onPick }: ShiftSwapProps): ReactElement {
-  const { hour12 } = useLocale();
   return (
     <View role="radiogroup" aria-label="Swap to a shift" style={styles.shifts}>
       {shifts.map((shift) => (
         <Chip
           key={shift.code}
-          label={`${shiftName(shift)} · ${formatTime(shift.time, hour12)}`}
+          label={shiftName(shift)}
           selected={shift.code === code}
           onPress={() => onPick(shift)}
           style={styles.shift}

@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import InfinityMark from 'lucide-react-native/icons/infinity';
 import { type ReactElement, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Paw } from '@/components/art/Paw';
 import { UsesList } from '@/components/serious/UsesList';
@@ -19,6 +19,11 @@ import { useEngineState } from '@/hooks/engine-provider';
 import { makeStyles, useTheme } from '@/hooks/theme-provider';
 import { useIsPremium, useOutlook, useToday } from '@/hooks/use-app-state';
 import type { LocalDate } from '@/types/fields';
+
+const TOKEN = 36;
+const TOKEN_GAP = 6;
+/** Two gauges this wide fit the narrowest phone. With large text they stack. */
+const LEAST_WIDTH = 88;
 
 interface QuotaMeterProps {
   /** The date on show, whose month's use is drawn. Without it, or for a past date, this month's is. */
@@ -90,8 +95,14 @@ function UsesLeft({ date }: QuotaMeterProps): ReactElement {
 function Gauge({ uses, title, note }: { uses: UseState[]; title: string; note: string }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   return (
-    <View style={styles.gauge}>
+    <View
+      style={[
+        styles.gauge,
+        { flexBasis: Math.max(uses.length * (TOKEN + TOKEN_GAP), LEAST_WIDTH * fontScale) },
+      ]}
+    >
       <View style={styles.tokens}>
         {uses.map((use, index) => (
           <View key={index} style={[styles.token, styles[use]]}>
@@ -112,8 +123,8 @@ function Gauge({ uses, title, note }: { uses: UseState[]; title: string; note: s
 const useStyles = makeStyles((colors) => ({
   gauges: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md, paddingVertical: SPACE.xxs },
   gauge: { flexGrow: 1, flexShrink: 1 },
-  tokens: { flexDirection: 'row', gap: 6, marginBottom: 6 },
-  token: circle(36),
+  tokens: { flexDirection: 'row', gap: TOKEN_GAP, marginBottom: TOKEN_GAP },
+  token: circle(TOKEN),
   free: { backgroundColor: colors.tertiaryContainer },
   planned: { backgroundColor: colors.tertiaryContainer, borderWidth: 2, borderColor: colors.tertiary },
   spent: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.outline },
