@@ -37,8 +37,11 @@ export function RouteKeeper({ required, routes, children }: RouteKeeperProps): R
   const { surface } = required === 'onboarding' ? colors : COLORS.dark;
 
   useEffect(() => {
+    if (!astray) return;
     const stack = routes.map(({ name }) => name);
-    if (astray) approach(required, stack);
+    // The router must first record the move away, or each browser Back would use up a screen of history.
+    const timer = setTimeout(() => approach(required, stack));
+    return () => clearTimeout(timer);
   }, [astray, required, routes]);
 
   return (
