@@ -6,7 +6,8 @@ import type { ResolvedDay } from '../resolution/resolve-day';
 /** Where the override editor starts. Saved as it is, an existing override changes nothing about its date. */
 export function overrideDraft(day: ResolvedDay, saved: DateOverride | undefined): DateOverride {
   const { date, winner, seriousFrom } = day;
-  if (!saved) return { date, time: winner?.time ?? FIRST_TIME, serious: null, shiftCode: undefined };
+  const shiftCode = winner && 'shift' in winner.source ? winner.source.shift?.code : undefined;
+  if (!saved) return { date, time: winner?.time ?? FIRST_TIME, serious: null, shiftCode };
   if (winner?.source.kind !== 'override') return saved;
   return {
     date,
@@ -14,6 +15,6 @@ export function overrideDraft(day: ResolvedDay, saved: DateOverride | undefined)
     time: winner.time,
     // The date's own switch was turned on since, and saving Serious as off would clear it.
     serious: saved.serious === false ? seriousFrom === 'date' : saved.serious,
-    shiftCode: winner.source.shift?.code,
+    shiftCode,
   };
 }

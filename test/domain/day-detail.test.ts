@@ -88,6 +88,16 @@ describe('the override editor opens on what really rings', () => {
   const draftFor = (override: any, rest: object) =>
     overrideDraft(dayOf(DATE, { overrides: [override], ...rest }), override);
 
+  test('on a rota day, keeping its shift', () => {
+    const day = dayOf(DATE, { rules: [rotaRule('2027-03-01', 'DN')] });
+    expect(overrideDraft(day, undefined)).toEqual({
+      date: DATE,
+      time: '17:30',
+      serious: null,
+      shiftCode: 'N',
+    });
+  });
+
   test('after the date was made Serious', () => {
     const seriousDates = [{ date: DATE, enabled: true }];
     expect(draftFor({ date: DATE, time: '05:00', serious: false }, { seriousDates }).serious).toBe(true);
