@@ -68,6 +68,14 @@ function ExtraEditor({ initial, isNew }: { initial: ExtraAlarm; isNew: boolean }
       inputError={timeError ?? tooLong}
       remove={isNew ? undefined : { ...extraRemoval(initial), label: 'Delete extra alarm' }}
     >
+      <TextField
+        label="Label"
+        placeholder="Nap, medicine, second shift"
+        value={form.label}
+        error={tooLong}
+        enterKeyHint="done"
+        onChangeText={(label) => change({ label })}
+      />
       <Segmented label="Repeat" options={REPEATS} value={weekly} onChange={setWeekly} />
       {weekly ? (
         <WeekdayPicker
@@ -85,14 +93,6 @@ function ExtraEditor({ initial, isNew }: { initial: ExtraAlarm; isNew: boolean }
         hour12={hour12}
         onChange={(time) => change({ time })}
         onError={setTimeError}
-      />
-      <TextField
-        label="Label"
-        placeholder="Nap, medicine, second shift"
-        value={form.label}
-        error={tooLong}
-        enterKeyHint="done"
-        onChangeText={(label) => change({ label })}
       />
       <Group>
         <SwitchRow
