@@ -1,7 +1,10 @@
 import { type Standing, standingOf } from '@/domain/premium/standing';
+import type { Entitlement } from '@/types/entitlement';
 
 import { useEngineState } from './engine-provider';
 
-export function useStanding(): Standing {
-  return standingOf(useEngineState((state) => state));
+/** By the engine's entitlement, unless given another. */
+export function useStanding(entitlement?: Entitlement): Standing {
+  const state = useEngineState((whole) => whole);
+  return standingOf({ ...state, entitlement: entitlement ?? state.entitlement });
 }

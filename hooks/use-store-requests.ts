@@ -2,7 +2,7 @@ import { useMutation, useMutationState } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useStore } from 'zustand';
 
-import { holds } from '@/domain/premium/offers';
+import { holds, samePlan } from '@/domain/premium/offers';
 import {
   inOneLine,
   isProduct,
@@ -16,8 +16,9 @@ import {
 import { wakingOf } from '@/domain/waking';
 import type { EngineState } from '@/services/engine-state';
 import type { Purchases } from '@/services/purchases';
+import type { Entitlement } from '@/types/entitlement';
 
-import { useEngine } from './engine-provider';
+import { useEngine, useEngineState } from './engine-provider';
 import { storeClient } from './store-client';
 import { useToast } from './toast-provider';
 
@@ -28,6 +29,12 @@ export interface StoreRequests {
   /** How this screen's last request ended, or else that a purchase is pending. */
   message: StoreMessage | null;
   clearMessage: () => void;
+}
+
+interface Reply {
+  message: StoreMessage | null;
+  /** The message is true only while the plan stays as this. */
+  after: Entitlement;
 }
 
 /** News from the store waits while the app is off screen or an alarm has taken it over. */
@@ -46,6 +53,7 @@ export function useStoreRequests(purchases: Purchases): StoreRequests {
   const toast = useToast();
   const client = storeClient(purchases);
   const pending = useStore(purchases.pending);
+  const current = useEngineState((state) => state.entitlement);
   const closed = useRef(false);
 
   useEffect(() => {
@@ -64,18 +72,19 @@ export function useStoreRequests(purchases: Purchases): StoreRequests {
     check(store.getState());
   }
 
-  async function perform(request: StoreRequest): Promise<StoreMessage | null> {
+  async function perform(request: StoreRequest): Promise<Reply> {
     const before = store.getState().entitlement;
     const outcome = await call(purchases, request);
-    const message = outcomeMessage(request, outcome, before, store.getState().entitlement);
+    const after = store.getState().entitlement;
+    const message = outcomeMessage(request, outcome, before, after);
     if (message) toastIfClosed(() => message);
-    if (outcome !== 'pending' || !isProduct(request)) return message;
+    if (outcome !== 'pending' || !isProduct(request)) return { message, after };
 
     toastIfClosed(({ entitlement }) =>
       holds(entitlement, request) ? thanksMessage(entitlement, before.premium) : null,
     );
     // `pending` says it from here on, for as long as it is true.
-    return null;
+    return { message: null, after };
   }
 
   const { data, mutate, reset } = useMutation({ mutationFn: perform }, client);
@@ -89,7 +98,7 @@ export function useStoreRequests(purchases: Purchases): StoreRequests {
       if (client.isMutating() === 0) mutate(request);
     },
     inFlight,
-    message: data ?? (pending && pendingMessage(pending)),
+    message: (data && samePlan(data.after, current) && data.message) || (pending && pendingMessage(pending)),
     clearMessage: reset,
   };
 }

@@ -18,7 +18,7 @@ export function Benefits({ wanted, others = [] }: BenefitsProps): ReactElement {
   return (
     <View role="list" style={styles.list}>
       {wanted && (
-        <View role="listitem" accessible style={styles.item}>
+        <View role="listitem" accessible style={[styles.item, styles.wanted]}>
           <Icon icon={Sparkles} size={18} tone="tertiary" />
           <View style={styles.words}>
             <Text weight="bold" tone="tertiary">
@@ -43,5 +43,6 @@ export function Benefits({ wanted, others = [] }: BenefitsProps): ReactElement {
 const styles = StyleSheet.create({
   list: { gap: SPACE.xs, marginHorizontal: SPACE.xs, marginBottom: SPACE.xs },
   item: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  wanted: { marginBottom: SPACE.xs },
   words: { flex: 1 },
 });

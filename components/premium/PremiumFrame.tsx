@@ -1,8 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRoom } from '@/components/premium/use-room';
@@ -16,11 +16,6 @@ import { SPACE } from '@/constants/scales';
 import { ThemeProvider } from '@/hooks/theme-provider';
 import { useIsPremium } from '@/hooks/use-app-state';
 
-/** The picture gets the height that the offers and their words leave over. */
-const WORDS_HEIGHT = 664;
-const SCENE_HEIGHT = { min: 96, max: 220 };
-/** With less room than this, as with very large text, a fixed footer would leave too little to scroll in. */
-const ROOM_FOR_FOOTER = 440;
 const DAWN = 0.62;
 
 interface PremiumFrameProps {
@@ -28,33 +23,42 @@ interface PremiumFrameProps {
   footer?: ReactNode;
   /** The small print, at the end of the page. */
   closing: ReactNode;
+  scrollRef?: Ref<ScrollView>;
 }
 
 /** The pup is still pulling for a free user, and the sun is up for an owner. */
-export function PremiumFrame({ children, footer, closing }: PremiumFrameProps): ReactElement {
+export function PremiumFrame({ children, footer, closing, scrollRef }: PremiumFrameProps): ReactElement {
   const premium = useIsPremium();
   const focused = useIsFocused();
   const { top } = useSafeAreaInsets();
-  const room = useRoom();
-  const height = Math.min(SCENE_HEIGHT.max, Math.max(SCENE_HEIGHT.min, room - WORDS_HEIGHT));
-  const fixedFooter = room >= ROOM_FOR_FOOTER;
+  const { sceneHeight, roomy, fixedFooter } = useRoom();
 
   return (
     <Screen
       backdrop={
-        <View style={{ height: top + height }}>
+        <View style={{ height: top + sceneHeight }}>
           {focused && <StatusBar style={premium ? 'dark' : 'light'} />}
           <SunriseScene progress={premium ? 1 : DAWN} walking={!premium} still />
         </View>
       }
       header={
-        <View style={[styles.header, { height }]}>
+        <View style={[styles.header, { height: sceneHeight }]}>
           <ThemeProvider mode="dark">
             <IconButton icon={X} label="Close" onPress={goBack} style={styles.close} />
           </ThemeProvider>
         </View>
       }
-      footer={fixedFooter && footer}
+      footer={
+        roomy ? (
+          <>
+            {footer}
+            {closing}
+          </>
+        ) : (
+          fixedFooter && footer
+        )
+      }
+      scrollRef={scrollRef}
       contentStyle={styles.content}
     >
       <Text heading={1} variant="title" weight="semibold" style={styles.title}>
@@ -62,7 +66,7 @@ export function PremiumFrame({ children, footer, closing }: PremiumFrameProps): 
       </Text>
       {children}
       {!fixedFooter && footer}
-      <View style={styles.closing}>{closing}</View>
+      {!roomy && <View style={styles.closing}>{closing}</View>}
     </Screen>
   );
 }
@@ -70,7 +74,7 @@ export function PremiumFrame({ children, footer, closing }: PremiumFrameProps): 
 const styles = StyleSheet.create({
   header: { alignItems: 'flex-end', padding: SPACE.md },
   close: { backgroundColor: COLORS.light.scrim },
-  content: { paddingTop: SPACE.md, paddingBottom: 0 },
+  content: { paddingTop: SPACE.md, paddingBottom: SPACE.xs },
+  closing: { marginTop: 'auto', paddingVertical: SPACE.sm },
   title: { marginHorizontal: SPACE.xs },
-  closing: { marginTop: 'auto' },
 });

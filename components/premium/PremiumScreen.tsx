@@ -15,10 +15,10 @@ export function PremiumScreen(): ReactElement {
 
   return (
     <PremiumFrame
-      footer={<Button variant="tonal" label="Back to your alarms" onPress={goBack} />}
+      footer={<Button variant="tonal" label="Go back" onPress={goBack} />}
       closing={<SmallPrint />}
     >
-      <Pitch>
+      <Pitch offersFirst>
         <Notice
           title="Purchases are unavailable"
           text="This version of Sunfetch isn't connected to a store, so Premium can't be bought or restored here. Your alarms ring as usual."

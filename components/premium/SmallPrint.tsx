@@ -11,8 +11,8 @@ import type { StoreRequests } from '@/hooks/use-store-requests';
 export function SmallPrint({ requests }: { requests?: StoreRequests }): ReactElement {
   const link = { variant: 'text', size: 'small', style: styles.link } as const;
   return (
-    <>
-      <Text variant="caption" tone="muted" align="center" style={styles.free}>
+    <View style={styles.print}>
+      <Text variant="caption" tone="muted" align="center">
         Weekday and holiday alarms are always free.
       </Text>
       <View style={styles.links}>
@@ -27,12 +27,13 @@ export function SmallPrint({ requests }: { requests?: StoreRequests }): ReactEle
         <Button {...link} label="Terms" onPress={() => router.navigate('/settings/terms')} />
         <Button {...link} label="Privacy" onPress={() => router.navigate('/settings/privacy')} />
       </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  free: { marginTop: SPACE.xs },
+  // The links bring their own margin, inside their touch targets.
+  print: { marginTop: -SPACE.xs, marginBottom: -SPACE.sm },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   link: { paddingHorizontal: SPACE.md },
 });

@@ -7,12 +7,13 @@ import { PlanSummary } from '@/components/premium/PlanSummary';
 import { PremiumFrame } from '@/components/premium/PremiumFrame';
 import { SmallPrint } from '@/components/premium/SmallPrint';
 import { useLeaveWhenUnlocked } from '@/components/premium/use-leave-when-unlocked';
+import { useRoom } from '@/components/premium/use-room';
+import { useScrollCues } from '@/components/premium/use-scroll-cues';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { benefitsFor } from '@/domain/premium/benefits';
-import { NEVER_PREMIUM } from '@/domain/premium/entitlement';
 import { chosenOffer, productsFor, purchaseLabel, purchaseTerms } from '@/domain/premium/offers';
 import { useEngineState } from '@/hooks/engine-provider';
 import { useOffers } from '@/hooks/use-offers';
@@ -25,16 +26,20 @@ import type { Product } from '@/types/entitlement';
 export function Storefront({ purchases }: { purchases: Purchases }): ReactElement {
   const requests = useStoreRequests(purchases);
   const offers = useOffers(purchases);
-  const standing = useStanding();
-  const leaving = useLeaveWhenUnlocked(requests);
+  const { roomy } = useRoom();
+  const current = useEngineState((state) => state.entitlement);
   // A buyer's screen slides away as it was, without a flash of the owner's.
-  const entitlement = useEngineState((state) => (leaving ? NEVER_PREMIUM : state.entitlement));
+  const leaving = useLeaveWhenUnlocked(requests);
+  const entitlement = leaving ?? current;
+  const standing = useStanding(entitlement);
   const [choice, setChoice] = useState<Product>();
 
   const products = productsFor(entitlement);
   const offer = offers.status === 'ready' ? chosenOffer(offers.offers, choice, entitlement) : undefined;
-  const busy = leaving || requests.inFlight !== undefined;
+  const busy = leaving !== null || requests.inFlight !== undefined;
   const message = leaving ? null : requests.message;
+  const endsWithOffers = roomy && !entitlement.premium && !standing.notice;
+  const scrollRef = useScrollCues({ toTop: standing.notice?.title, toEnd: endsWithOffers && message?.title });
 
   const offerList = (
     <OfferList
@@ -69,7 +74,7 @@ export function Storefront({ purchases }: { purchases: Purchases }): ReactElemen
   );
 
   return (
-    <PremiumFrame footer={footer} closing={<SmallPrint requests={requests} />}>
+    <PremiumFrame scrollRef={scrollRef} footer={footer} closing={<SmallPrint requests={requests} />}>
       {standing.notice && <Notice {...standing.notice} />}
       {entitlement.premium ? (
         <>
@@ -80,7 +85,7 @@ export function Storefront({ purchases }: { purchases: Purchases }): ReactElemen
           <Benefits {...benefitsFor(null)} />
         </>
       ) : (
-        <Pitch>{offerList}</Pitch>
+        <Pitch offersFirst={!endsWithOffers}>{offerList}</Pitch>
       )}
     </PremiumFrame>
   );

@@ -17,14 +17,18 @@ export const PRODUCT_WORDS = {
 const PRODUCTS = ['monthly', 'annual', 'lifetime'] as const;
 
 /** Whether a purchase of `product` has gone through. A switch of plan counts before it starts. */
-export function holds({ premium, product: current, renewsAs }: Entitlement, product: Product): boolean {
-  return premium && (current === product || renewsAs === product);
+export function holds(entitlement: Entitlement, product: Product): boolean {
+  return entitlement.premium && (entitlement.product === 'lifetime' || nextCharge(entitlement) === product);
 }
 
 /** The plan that the store will charge for next, if any. */
 export function nextCharge({ premium, product, willRenew, renewsAs }: Entitlement): Product | null {
   if (product === 'lifetime') return renewsAs ?? null;
   return premium && willRenew !== false ? (renewsAs ?? product) : null;
+}
+
+export function samePlan(a: Entitlement, b: Entitlement): boolean {
+  return a.premium === b.premium && a.product === b.product && nextCharge(a) === nextCharge(b);
 }
 
 /** What is worth buying. An owner whose plan is not known is offered nothing, so that nobody pays twice. */
@@ -76,8 +80,8 @@ export function purchaseTerms(offer: Offer, entitlement: Entitlement): string {
     const running = nextCharge(entitlement);
     return running
       ? `One payment. It does not end your ${running} plan: cancel that in the store afterwards.`
-      : 'One payment through your store account. Nothing renews, and there is nothing to cancel.';
+      : 'One payment through your store account. Nothing renews.';
   }
-  const renewal = `${PRODUCT_WORDS[offer.product].rhythm} at this price until you cancel in your store account.`;
+  const renewal = `${PRODUCT_WORDS[offer.product].rhythm} until you cancel in your store account.`;
   return isSwitch(offer, entitlement) ? `Replaces your ${entitlement.product} plan. ${renewal}` : renewal;
 }

@@ -3,7 +3,6 @@ import type { Instant, LocalDate } from '@/types/fields';
 import type { UserData } from '@/types/stored-data';
 
 import { joinWithAnd } from '../lists';
-import { rotaGraceEnd } from '../resolution/rule-book';
 import { rulesOfKind } from '../resolution/rules-of-kind';
 import { countOf, formatMonthDay } from '../time/format';
 import type { Zone } from '../time/zone';
@@ -36,20 +35,16 @@ function whatReturns({ entitlement, data, zone, now }: StandingInput): string {
   const today = zone.dateAt(now);
   const ahead = (lastDate: LocalDate | null): boolean => lastDate === null || lastDate >= today;
   const rules = data.rules.filter((rule) => rule.enabled);
-  const rotas = rulesOfKind(rules, 'rota').filter((rota) => ahead(rota.endDate));
   const kept = Object.entries({
-    rota: rotas,
+    rota: rulesOfKind(rules, 'rota').filter((rota) => ahead(rota.endDate)),
     'date override': data.overrides.filter((override) => ahead(override.date)),
     'extra alarm': data.extras.filter((extra) => ahead(extra.date)),
     'nth-week rule': rulesOfKind(rules, 'nthWeek'),
     'time-off period': data.timeOff.filter((period) => ahead(period.endDate)),
   }).flatMap(([noun, rows]) => (rows.length > 0 ? [countOf(rows.length, noun)] : []));
-  if (kept.length === 0) return 'Your alarms keep their times. Renew to unlock everything again.';
-
-  const returns = `Renew to bring back ${joinWithAnd(kept)}. Nothing was deleted.`;
-  const graceEnd = rotaGraceEnd(entitlement, zone);
-  const cutShort = graceEnd && ahead(graceEnd) && rotas.some(({ endDate }) => !endDate || endDate > graceEnd);
-  return cutShort ? `${returns} Your rota stops ringing after ${formatMonthDay(graceEnd, today)}.` : returns;
+  return kept.length > 0
+    ? `Renew to get back ${joinWithAnd(kept)}. Nothing was deleted.`
+    : 'Your alarms keep their times. Renew to unlock everything again.';
 }
 
 function withoutPremium(input: StandingInput): Standing {

@@ -41,14 +41,12 @@ export function pendingMessage(product: Product): StoreMessage {
 
 /** For a purchase that has gone through, given the entitlement after it. */
 export function thanksMessage(entitlement: Entitlement, wasOwner: boolean): StoreMessage {
-  if (wasOwner) return { kind: 'success', title: 'Your plan is updated', text: 'Thank you for staying.' };
   const leftRunning = entitlement.product === 'lifetime' && nextCharge(entitlement);
+  const thanks = wasOwner ? 'Thank you for staying.' : 'Everything is unlocked. Thank you, and sleep well.';
   return {
     kind: 'success',
-    title: 'Welcome to Premium',
-    text: leftRunning
-      ? `Your ${leftRunning} plan still renews until you cancel it in the store.`
-      : 'Everything is unlocked. Thank you, and sleep well.',
+    title: wasOwner ? 'Your plan is updated' : 'Welcome to Premium',
+    text: leftRunning ? `Thank you. Now cancel the ${leftRunning} plan in the store.` : thanks,
   };
 }
 
