@@ -17,6 +17,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SPACE } from '@/constants/scales';
 import type { AlarmCheck, CheckTopic } from '@/domain/alarm-checks';
 import { useCheckFix } from '@/hooks/use-alarm-checks';
+import { useLargeText } from '@/hooks/use-large-text';
 
 const ICONS: Record<CheckTopic, Glyph> = {
   notifications: Bell,
@@ -44,6 +45,7 @@ export function CheckList({ label, checks }: { label: string; checks: AlarmCheck
 
 function CheckItem({ topic, ok, blocking, title, detail, fix }: AlarmCheck): ReactElement {
   const applyFix = useCheckFix();
+  const largeText = useLargeText();
   const problemTint = blocking ? 'error' : 'tertiary';
   return (
     <View>
@@ -52,7 +54,7 @@ function CheckItem({ topic, ok, blocking, title, detail, fix }: AlarmCheck): Rea
         tint={ok ? 'success' : problemTint}
         title={title}
         subtitle={detail}
-        trailing={ok && <Icon icon={Check} tone="success" />}
+        trailing={ok && !largeText && <Icon icon={Check} tone="success" />}
       />
       {fix && (
         <Button

@@ -1,5 +1,6 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -12,7 +13,7 @@ import { useEngine, useEngineState } from '@/hooks/engine-provider';
 import { useSecondsUntil } from '@/hooks/use-seconds-until';
 import type { Ring } from '@/types/ring';
 
-const ADVICE = 'Lock your phone now, to hear it as you would in bed.';
+const ADVICE = 'Lock your phone for a true test.';
 
 export function TestAlarm(): ReactElement {
   const engine = useEngine();
@@ -39,22 +40,31 @@ function TestCountdown({ ring }: { ring: Ring }): ReactElement {
   useAnnouncement(ADVICE);
 
   return (
-    <Card
-      trailing={
+    <Card>
+      <View style={styles.countdown}>
+        <Text role="timer" variant="button" style={styles.seconds}>
+          Rings in {countOf(seconds, 'second')}
+        </Text>
         <Button
           label="Cancel"
-          variant="text"
+          variant="neutral"
           size="small"
           onPress={() => void engine.act(stopRing(ring.id))}
         />
-      }
-    >
-      <Text role="timer" variant="button">
-        Rings in {countOf(seconds, 'second')}
-      </Text>
-      <Text role="alert" aria-live="polite" variant="caption" tone="muted">
+      </View>
+      <Text role="alert" aria-live="polite" variant="detail" tone="muted">
         {ADVICE}
       </Text>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  seconds: { flexShrink: 1 },
+});

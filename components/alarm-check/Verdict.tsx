@@ -14,6 +14,7 @@ import type { AlarmCheck } from '@/domain/alarm-checks';
 import { countOf, formatRelativeDate, formatTime } from '@/domain/time/format';
 import { useEngineState } from '@/hooks/engine-provider';
 import { useTheme } from '@/hooks/theme-provider';
+import { useLargeText } from '@/hooks/use-large-text';
 
 const VERDICTS = {
   rings: { ...TINTS.success, icon: CircleCheck, title: 'Your alarms will ring' },
@@ -30,6 +31,7 @@ function verdictFor(problems: AlarmCheck[], hasAlarm: boolean): keyof typeof VER
 /** The answer to "will it ring?". */
 export function Verdict({ problems }: { problems: AlarmCheck[] }): ReactElement {
   const { colors } = useTheme();
+  const largeText = useLargeText();
   const next = useEngineState(
     ({ next: alarm, today, locale }) =>
       alarm && `Next at ${formatTime(alarm.time, locale.hour12)} ${formatRelativeDate(alarm.date, today)}`,
@@ -49,7 +51,7 @@ export function Verdict({ problems }: { problems: AlarmCheck[] }): ReactElement 
           {fine ? (next ?? 'No alarm is set.') : `${countOf(problems.length, 'thing')} to look at below`}
         </Text>
       </View>
-      <Pup pose={fine ? 'standing' : 'sleeping'} size={96} />
+      {!largeText && <Pup pose={fine ? 'standing' : 'sleeping'} size={96} />}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { CompleteHeading, StepCount } from '@/components/mission/MissionHeadings';
-import { SceneButton } from '@/components/mission/OverScene';
+import { SceneButton, SceneVeil } from '@/components/mission/OverScene';
 import { UncountedNotice } from '@/components/mission/UncountedNotice';
 import { WalkControls } from '@/components/mission/WalkControls';
 import { RingFace } from '@/components/ringing/RingFace';
@@ -37,7 +37,12 @@ function Walk({ ring, complete }: { ring: SeriousRing; complete: boolean }): Rea
   return (
     <WakingScreen
       scheme={complete ? 'light' : 'dark'}
-      backdrop={<SunriseScene progress={steps / goal} walking={walking && !complete} />}
+      backdrop={
+        <>
+          <SunriseScene progress={steps / goal} walking={walking && !complete} />
+          {!complete && <SceneVeil />}
+        </>
+      }
       heading={complete ? <CompleteHeading ring={ring} /> : <StepCount ring={ring} />}
       footer={
         complete ? <SceneButton label="Done" onPress={engine.closeMission} /> : <WalkControls ring={ring} />

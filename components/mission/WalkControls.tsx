@@ -1,5 +1,5 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OverScene, SceneButton } from '@/components/mission/OverScene';
@@ -17,7 +17,7 @@ import { usePedometerCheck } from '@/hooks/use-pedometer-check';
 import { useSecondsUntil } from '@/hooks/use-seconds-until';
 import type { SeriousRing } from '@/types/ring';
 
-const CHECKING = 'Checking the step counter.\nWalk with your phone for 30 seconds.';
+const CHECKING = 'To check the counter, walk with your phone for 30 seconds.';
 
 /** The foot of a Mission under way. */
 export function WalkControls({ ring }: { ring: SeriousRing }): ReactElement {
@@ -28,6 +28,12 @@ export function WalkControls({ ring }: { ring: SeriousRing }): ReactElement {
   const check = usePedometerCheck(steps, sounding);
   const checked = sounding ? null : check.progress;
   useAnnouncement(checked === null ? null : CHECKING);
+
+  // A notification's Start walking opens the Mission without asking for motion access.
+  const mustAsk = useEngineState(({ motion, foreground }) => foreground && motion === 'undetermined');
+  useEffect(() => {
+    if (mustAsk) void engine.requestAccess('motion');
+  }, [mustAsk, engine]);
 
   return (
     <OverScene>
@@ -71,7 +77,7 @@ function Countdown({ ring }: { ring: SeriousRing }): ReactElement {
   return (
     <View style={styles.countdown}>
       <Icon icon={BellRing} />
-      <Text role="timer" weight="medium" style={styles.countdownText}>
+      <Text role="timer" weight="medium" align="center" style={styles.countdownText}>
         {repeatAt === null ? `Counts as missed in ${left}` : `Rings again in ${left}`}
       </Text>
     </View>

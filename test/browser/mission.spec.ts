@@ -14,7 +14,7 @@ const withExtra = (time: string, alwaysRegular: boolean) => ({
   extras: [{ id: 'pills', date: '2027-03-02', time, label: 'Pills', alwaysRegular }],
 });
 
-// The scene's own motion costs a shared processor dearly, and changes nothing that is checked here.
+// Animating the scene slows the tests, and changes nothing that they check.
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 for (const platform of PLATFORMS) {
@@ -68,6 +68,20 @@ for (const platform of PLATFORMS) {
     await expect(heading(page, '7 of 100 steps')).toBeVisible();
   });
 }
+
+test('a Mission opened from its notification asks for motion access that was never asked for', async ({
+  page,
+  phone,
+}) => {
+  await phone.install({ ...SERIOUS, firstRun: true, settings: { onboarded: true } });
+  await phone.setPermission('notifications', true);
+  await phone.kill();
+  await phone.advanceTo(tuesday('06:30'));
+  await phone.press((await phone.delivered()).at(-1)!.id, 'Start walking');
+  await expect.poll(async () => (await phone.log()).calls['motion.request']).toBe(1);
+  await phone.walk(7);
+  await expect(heading(page, '7 of 300 steps')).toBeVisible();
+});
 
 test('it counts down to each re-ring, which Keep walking or a step silences', async ({ page, phone }) => {
   await startMission(page, phone);
