@@ -16,7 +16,7 @@ import {
 import { wakingOf } from '@/domain/waking';
 import type { EngineState } from '@/services/engine-state';
 import type { Purchases } from '@/services/purchases';
-import type { Entitlement } from '@/types/entitlement';
+import type { Entitlement, Product } from '@/types/entitlement';
 
 import { useEngine, useEngineState } from './engine-provider';
 import { storeClient } from './store-client';
@@ -26,6 +26,8 @@ export interface StoreRequests {
   send: (request: StoreRequest) => void;
   /** Also one that another screen began. */
   inFlight: StoreRequest | undefined;
+  /** The product in flight, or else the one that is pending. */
+  buying: Product | undefined;
   /** How this screen's last request ended, or else that a purchase is pending. */
   message: StoreMessage | null;
   clearMessage: () => void;
@@ -98,6 +100,7 @@ export function useStoreRequests(purchases: Purchases): StoreRequests {
       if (client.isMutating() === 0) mutate(request);
     },
     inFlight,
+    buying: inFlight && isProduct(inFlight) ? inFlight : (pending ?? undefined),
     message: (data && samePlan(data.after, current) && data.message) || (pending && pendingMessage(pending)),
     clearMessage: reset,
   };

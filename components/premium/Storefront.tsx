@@ -20,7 +20,6 @@ import { useOffers } from '@/hooks/use-offers';
 import { useStanding } from '@/hooks/use-standing';
 import { useStoreRequests } from '@/hooks/use-store-requests';
 import type { Purchases } from '@/services/purchases';
-import type { Product } from '@/types/entitlement';
 
 /** The offers for a free user; the plan and its changes for an owner. */
 export function Storefront({ purchases }: { purchases: Purchases }): ReactElement {
@@ -32,7 +31,7 @@ export function Storefront({ purchases }: { purchases: Purchases }): ReactElemen
   const leaving = useLeaveWhenUnlocked(requests);
   const entitlement = leaving ?? current;
   const standing = useStanding(entitlement);
-  const [choice, setChoice] = useState<Product>();
+  const [choice, setChoice] = useState(requests.buying);
 
   const products = productsFor(entitlement);
   const offer = offers.status === 'ready' ? chosenOffer(offers.offers, choice, entitlement) : undefined;

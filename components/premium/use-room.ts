@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** Heights in points of normal-sized text. */
-const NEEDED = { allWords: 656, fullLayout: 730, fixedFooter: 440 };
+const NEEDED = { allWords: 644, fullLayout: 730, fixedFooter: 440 };
 const SCENE_HEIGHT = { min: 96, max: 220 };
 
 interface Room {

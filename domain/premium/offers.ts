@@ -80,8 +80,8 @@ export function purchaseTerms(offer: Offer, entitlement: Entitlement): string {
     const running = nextCharge(entitlement);
     return running
       ? `One payment. It does not end your ${running} plan: cancel that in the store afterwards.`
-      : 'One payment through your store account. Nothing renews.';
+      : 'One payment in the store. Nothing renews.';
   }
-  const renewal = `${PRODUCT_WORDS[offer.product].rhythm} until you cancel in your store account.`;
+  const renewal = `${PRODUCT_WORDS[offer.product].rhythm} until you cancel in the store.`;
   return isSwitch(offer, entitlement) ? `Replaces your ${entitlement.product} plan. ${renewal}` : renewal;
 }
