@@ -16,7 +16,7 @@ const RESTING = {
   allOff: { title: 'No alarm coming up', text: 'Every day ahead is OFF. Change a rule to be woken again.' },
 };
 
-/** The one part of the Calendar that follows the minutes. */
+/** It reads the engine by itself, so that its countdown never draws the month again. */
 export function NextAlarmCard(): ReactElement {
   const state = useEngineState((whole) => whole);
   const { countdown, ...choices } = comingUp(state);

@@ -3,8 +3,8 @@ import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { clamp, Easing, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { swipeTurn } from '@/components/calendar/swipe-turn';
 import { LAST_PAGE, pageOf } from '@/domain/month-layout';
+import { swipeTurn } from '@/domain/swipe-turn';
 import { useEngine } from '@/hooks/engine-provider';
 
 /** How far a finger moves before it is a swipe or a scroll, and no longer a tap. */

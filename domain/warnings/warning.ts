@@ -21,7 +21,7 @@ export const WARNING_LEVELS = ['error', 'warning', 'info', 'standing'] as const;
 export type Remedy = 'retry' | 'checkRules' | 'alarmCheck' | 'allowMotion' | 'renew';
 export type Dismissal = 'missed' | 'damage' | 'lapse';
 
-export interface ChangedDate {
+interface ChangedDate {
   /** "Fri, Mar 12". */
   date: string;
   /** "6:30 instead of 5:00". */

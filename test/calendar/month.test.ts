@@ -1,7 +1,7 @@
-import { swipeTurn } from '@/components/calendar/swipe-turn';
 import { rareMarksIn, summarizeDay } from '@/domain/day-summary';
 import { LAST_PAGE, monthOnPage, pageOf, weeksOf } from '@/domain/month-layout';
 import { shiftColorName } from '@/domain/shift-color';
+import { swipeTurn } from '@/domain/swipe-turn';
 import { datesIn } from '@/domain/time/dates';
 
 import { EVERY_DAY, holidayRule, MON_TO_FRI, outlookFor, rotaRule, weekdayRule } from '../support/schedule';
