@@ -40,7 +40,7 @@ function Apology({ error, retry, ring }: ErrorBoundaryProps & { ring: Ring | nul
           text="Sunfetch couldn't show this screen. Your saved alarms haven't changed."
         >
           <Text selectable variant="caption" tone="muted" align="center" numberOfLines={4}>
-            {error.message}
+            {`Details: ${error.message}`}
           </Text>
         </EmptyState>
       </ScrollView>

@@ -3,11 +3,10 @@ import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { clamp, Easing, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { swipeTurn } from '@/domain/swipe-turn';
+
 /** How far a finger moves before it is a swipe or a scroll, and no longer a tap. */
 const SLOP = 16;
-/** A swipe turns the page if, coasting this long, it would cover this share of the width. */
-const COAST_SECONDS = 0.2;
-const TURNING_SHARE = 0.25;
 const SLIDE = { duration: 240, easing: Easing.out(Easing.cubic) };
 
 export interface Pager {
@@ -58,13 +57,12 @@ export function usePager(initial: number, last: number): Pager {
         position.set(withinReach(grabbedAt.get() - translationX / width.get()));
       })
       .onEnd(({ translationX, velocityX }, finished) => {
-        const share = (translationX + velocityX * COAST_SECONDS) / width.get();
-        const turns = finished && Math.abs(share) > TURNING_SHARE;
-        const next = withinReach(target.get() - (turns ? Math.sign(share) : 0));
+        const turn = finished ? swipeTurn(translationX, velocityX, width.get()) : 0;
+        const next = withinReach(target.get() + turn);
         target.set(next);
         position.set(withTiming(next, SLIDE));
         scheduleOnRN(arrive, next);
-        // A mouse clicks the cell that it dragged, just after it lets go.
+        // A mouse clicks whatever it dragged, just after it lets go.
         setTimeout(() => swiping.set(false));
       });
   }, [grabbedAt, last, position, swiping, target, width]);

@@ -7,7 +7,6 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
 import { Group } from '@/components/ui/Group';
 import type { Glyph } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
@@ -37,19 +36,9 @@ export function AccessList({ steps, onAsk }: AccessListProps): ReactElement {
           tint={state === 'off' ? 'tertiary' : 'primary'}
           title={title}
           subtitle={detail}
-          badge={state === 'allowed' && <Badge label="OK" icon={Check} tint="success" />}
-          trailing={
-            state === 'off' &&
-            ask && (
-              <Button
-                label="Allow"
-                aria-label={ask}
-                variant="tonal"
-                size="small"
-                onPress={() => onAsk(topic)}
-              />
-            )
-          }
+          {...(state === 'allowed' && { badge: <Badge label="OK" icon={Check} tint="success" /> })}
+          {...(state === 'off' &&
+            ask && { badge: <Badge label="Allow" tint="primary" />, onPress: () => onAsk(topic) })}
         />
       ))}
     </Group>

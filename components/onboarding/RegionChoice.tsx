@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Footnote } from '@/components/settings/Footnote';
+import { Footnote } from '@/components/day/Footnote';
 import { HolidayPreview } from '@/components/settings/HolidayPreview';
 import { RegionRow } from '@/components/settings/RegionRow';
 import { Group } from '@/components/ui/Group';

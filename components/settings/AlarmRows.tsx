@@ -3,8 +3,8 @@ import Music from 'lucide-react-native/icons/music';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import type { ReactElement } from 'react';
 
+import { Footnote } from '@/components/day/Footnote';
 import { SnoozeRow } from '@/components/editor/SnoozeRow';
-import { Footnote } from '@/components/settings/Footnote';
 import { RegionRow } from '@/components/settings/RegionRow';
 import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';

@@ -2,7 +2,7 @@ import { openURL } from 'expo-linking';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { type ReactElement, useState } from 'react';
 
-import { Footnote } from '@/components/settings/Footnote';
+import { Footnote } from '@/components/day/Footnote';
 import { LongGroup } from '@/components/settings/LongGroup';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';

@@ -1,8 +1,8 @@
 import Bird from 'lucide-react-native/icons/bird';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Music from 'lucide-react-native/icons/music';
-import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
@@ -10,7 +10,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Pup } from '@/components/art/Pup';
 import { Sun } from '@/components/art/Sun';
-import { Footnote } from '@/components/settings/Footnote';
+import { Footnote } from '@/components/day/Footnote';
 import { Button } from '@/components/ui/Button';
 import { Group } from '@/components/ui/Group';
 import type { Glyph } from '@/components/ui/Icon';
@@ -31,8 +31,8 @@ export function SoundScreen(): ReactElement {
   const { settings, change } = useSettingsForm();
   const { playing, play, stop } = useSoundPreview();
   const preview = playing
-    ? { label: 'Stop preview', icon: Square, onPress: stop }
-    : { label: 'Play preview', icon: Play, onPress: () => play(settings.soundId) };
+    ? { label: 'Stop preview', icon: CircleStop, onPress: stop }
+    : { label: 'Play preview', icon: CirclePlay, onPress: () => play(settings.soundId) };
 
   return (
     <Screen title="Sound" footer={<Button variant="tonal" {...preview} />}>

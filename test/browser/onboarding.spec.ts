@@ -31,6 +31,17 @@ for (const [platform, topic, ask, reason] of [
       await expect(row(page, 'Create your weekly rule')).toBeVisible();
     });
 
+    test('leads a new user to a first alarm that rings with the app closed', async ({ page, phone }) => {
+      await phone.install({ ...FIRST_RUN, platform });
+      await tapThrough(page, ...TO_ACCESS, 'Allow notifications', ask, 'Continue', 'Get started');
+      await tapThrough(page, 'Create your weekly rule', 'Mon–Fri at 6:30');
+      await expect(page.getByTestId('toast')).toContainText('Next alarm tomorrow at 6:30');
+      await phone.advanceMinutes(1);
+      await phone.kill();
+      await phone.advanceTo('2027-03-02T06:30:00-05:00');
+      expect(await phone.delivered()).toMatchObject([{ kind: 'ring', at: '2027-03-02T11:30:00.000Z' }]);
+    });
+
     // With its clock running, the phone shows its prompts and waits for an answer.
     test('refusing notifications says what follows, and the way stays open', async ({ page, phone }) => {
       await phone.install({ platform, firstRun: true });
@@ -47,7 +58,10 @@ for (const [platform, topic, ask, reason] of [
       await tapThrough(page, ...TO_ACCESS, ask, 'Don’t allow');
       await expect(row(page, 'Continue')).toBeVisible();
 
-      await tapThrough(page, ask);
+      await page
+        .getByTestId(`access-${topic}`)
+        .getByRole('button', { name: /Allow$/ })
+        .click();
       await expect.poll(async () => (await phone.log()).settingsOpened).toEqual([topic]);
       await phone.answerPrompt(true);
       await expect(page.getByTestId(`access-${topic}`)).toContainText('OK');
