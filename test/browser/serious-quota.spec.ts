@@ -178,6 +178,13 @@ test('where a rule makes the date Serious, the switch names it and offers an ove
   await expect(cards(page)).toContainText('6:30From your override');
 });
 
+test('a plan that will not renew makes no promise past its end', async ({ page, phone }) => {
+  await phone.install({ ...BY_RULE, owns: 'monthly' });
+  await phone.store.cancelRenewal();
+  await page.goto('/day/2027-04-15');
+  await expect(outcome(page)).toContainText(/^Premium ends on .* this date needs one of your free uses/);
+});
+
 test('a date with no alarm says so, and gets no reminder', async ({ page, phone }) => {
   await phone.install(FREE);
   await openDay(page, '2027-03-06');

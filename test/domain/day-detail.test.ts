@@ -142,3 +142,11 @@ test('a reminder is promised for exactly the dates that have one pending', async
   await phone.setZone('America/Los_Angeles');
   expectPromised(3);
 });
+
+test.each([
+  ['2027-03-03', 'tomorrow'],
+  ['2027-03-05', 'on Thursday'],
+  ['2028-01-02', 'on Sat, Jan 1, 2028'],
+])('the reminder for %s comes %s', (date, when) => {
+  expect(reminderNote(date, '2027-03-01', true)).toBe(`We'll remind you to rest at 9:00 PM ${when}.`);
+});
