@@ -99,7 +99,7 @@ export function listEntries(
   };
 }
 
-export type Standing =
+type Standing =
   | { state: 'on' | 'off' | 'past' | 'lapsed' }
   /** A rota that still rings after Premium has ended. */
   | { state: 'grace'; until: LocalDate };

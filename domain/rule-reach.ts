@@ -6,10 +6,9 @@ import { joinWithAnd } from './lists';
 import type { Outlook } from './outlook';
 import type { Source } from './resolution/claim';
 import type { DayAlarm, ResolvedDay } from './resolution/resolve-day';
-import { findDays } from './resolution/schedule';
 import { occurrenceId } from './rings/ids';
 import type { MotionBlock } from './serious/motion';
-import { weekdayOf } from './time/dates';
+import { dateOf, dayNumberOf, weekdayOfDayNumber } from './time/dates';
 import { formatMonthDay } from './time/format';
 
 // What one rule does in the coming year, read from an outlook that holds it.
@@ -25,23 +24,25 @@ export interface Reach {
 }
 
 /** The first few of some dates. */
-export interface DateSample {
+interface DateSample {
   dates: LocalDate[];
   more: boolean;
 }
 
 type DayTest = (day: ResolvedDay) => boolean;
 
+/** Resolves only the rule's own weekdays, since this runs again with every turn of the dial. */
 function comingDays({ outlook, rule, now }: Reach, count: number, test: DayTest): ResolvedDay[] {
   const { schedule, finished } = outlook;
   const isOver = (alarm: DayAlarm): boolean => alarm.at <= now || finished.has(occurrenceId(alarm));
-  // The draft of one weekday speaks for that day only, also while it is still part of a wider rule.
-  const inDraft: DayTest = ({ date }) => rule.kind === 'holiday' || rule.weekdays.includes(weekdayOf(date));
-  return findDays(
-    schedule,
-    { from: schedule.zone.dateAt(now), within: HORIZON_DAYS, count },
-    (day) => test(day) && inDraft(day) && !(day.main && isOver(day.main)),
-  );
+  const today = dayNumberOf(schedule.zone.dateAt(now));
+  const found: ResolvedDay[] = [];
+  for (let number = today; number < today + HORIZON_DAYS && found.length < count; number++) {
+    if (rule.kind !== 'holiday' && !rule.weekdays.includes(weekdayOfDayNumber(number))) continue;
+    const day = schedule.day(dateOf(number));
+    if (test(day) && !(day.main && isOver(day.main))) found.push(day);
+  }
+  return found;
 }
 
 function sample(reach: Reach, count: number, test: DayTest): DateSample {
@@ -59,25 +60,27 @@ export function describeSample(
   return joinWithAnd(more ? [...named, rest] : named);
 }
 
+interface DecidedDates {
+  dates: LocalDate[];
+  /** The first date on the way to them that a higher kind of rule decides instead. */
+  gap?: { date: LocalDate; decidedBy: Source };
+}
+
 /** The next dates that the rule wins, leaving out today once its alarm is over. */
-export function decidedDates(reach: Reach): LocalDate[] {
-  const wins: DayTest = ({ winner }) => winner?.source.id === reach.rule.id;
-  return comingDays(reach, NEXT_DATES, wins).map(({ date }) => date);
-}
-
-/** The first of the rule's dates that a higher kind of rule decides instead. */
-export function firstOutranked(reach: Reach): { date: LocalDate; by: Source } | null {
+export function decidedDates(reach: Reach): DecidedDates {
   const { id, kind } = reach.rule;
-  const [day] = comingDays(
-    reach,
-    1,
-    ({ winner, outranked }) =>
-      winner?.source.kind !== kind && outranked.some(({ source }) => source.id === id),
+  const dates = comingDays(reach, NEXT_DATES, ({ winner }) => winner?.source.id === id).map(
+    ({ date }) => date,
   );
-  return day?.winner ? { date: day.date, by: day.winner.source } : null;
+  const isLost: DayTest = ({ winner, outranked }) =>
+    winner?.source.kind !== kind && outranked.some(({ source }) => source.id === id);
+  const [day] = comingDays(reach, 1, (each) => isLost(each) || each.date === dates.at(-1));
+  return day?.winner && isLost(day)
+    ? { dates, gap: { date: day.date, decidedBy: day.winner.source } }
+    : { dates };
 }
 
-export interface NthWeekOverlap extends DateSample {
+interface NthWeekOverlap extends DateSample {
   rival: SimpleRule;
 }
 
@@ -98,7 +101,7 @@ export function nthWeekOverlap(reach: Reach, age: 'older' | 'newer'): NthWeekOve
   return rival ? { rival, ...sample(reach, NEXT_DATES, (day) => rivalOn(day) === rival) } : null;
 }
 
-export interface SeriousCover {
+interface SeriousCover {
   covered: DateSample;
   /** Dates left without a use. */
   regular: DateSample;
@@ -106,7 +109,7 @@ export interface SeriousCover {
 }
 
 /** What the forecast makes of the dates that the rule sets as Serious. */
-export function seriousCover(reach: Reach): SeriousCover {
+export function seriousCover(reach: Reach, premium: boolean): SeriousCover {
   const { forecast } = reach.outlook;
   const ringing =
     (asSerious: boolean): DayTest =>
@@ -116,10 +119,13 @@ export function seriousCover(reach: Reach): SeriousCover {
       seriousFrom?.id === reach.rule.id &&
       forecast(date)?.rings === asSerious;
 
-  const regular = sample(reach, NEXT_DATES, ringing(false));
+  const covered = sample(reach, SERIOUS_DATES, ringing(true));
+  // Premium covers every date or, where steps cannot be counted, none.
+  const regular =
+    premium && covered.more ? { dates: [], more: false } : sample(reach, NEXT_DATES, ringing(false));
   const [status] = regular.dates.map(forecast);
   return {
-    covered: sample(reach, SERIOUS_DATES, ringing(true)),
+    covered,
     regular,
     blocked: status?.rings === false && status.reason !== 'noUses' ? status.reason : null,
   };

@@ -10,7 +10,7 @@ import type { Entry } from './rule-list';
 import { daysBetween } from './time/dates';
 import { countOf, formatMonthDay, formatShortDate, formatTime } from './time/format';
 
-export interface SummaryContext {
+interface SummaryContext {
   schedule: Schedule;
   holidays: HolidayTable;
   regionName: string | null;
@@ -18,7 +18,7 @@ export interface SummaryContext {
   hour12: boolean;
 }
 
-export interface Summary {
+interface Summary {
   /** The time, where it has just one. */
   headline: string;
   detail: string;

@@ -1,7 +1,12 @@
 import { displacedDate } from '@/domain/serious/displaced';
 import { formatRelativeDate, formatShortDate, formatTime, formatWait } from '@/domain/time/format';
+import type { Rule } from '@/types/rule';
 
 import type { EngineState } from './engine-state';
+
+function isSerious(rule: Rule): boolean {
+  return rule.kind === 'rota' ? rule.shifts.some((shift) => shift.serious) : rule.serious;
+}
 
 /** Names the real next alarm, and any date that the edit leaves without its Serious use. */
 export function saveConfirmation(before: EngineState, after: EngineState): string {
@@ -10,8 +15,7 @@ export function saveConfirmation(before: EngineState, after: EngineState): strin
   const when = `${formatRelativeDate(next.date, today)} at ${formatTime(next.time, locale.hour12)}`;
   const nextAlarm = `Next alarm ${when}, in ${formatWait(next.at - now)}.`;
 
-  const usesAreShared =
-    !entitlement.premium && (data.seriousDates.length > 0 || data.rules.some((rule) => rule.serious));
+  const usesAreShared = !entitlement.premium && (data.seriousDates.length > 0 || data.rules.some(isSerious));
   const displaced = usesAreShared && displacedDate(before.outlook, after.outlook, today);
   return displaced ? `${nextAlarm} ${formatShortDate(displaced, today)} loses its Serious use.` : nextAlarm;
 }

@@ -6,12 +6,14 @@ import { View } from 'react-native';
 import { Footnote } from '@/components/day/Footnote';
 import { CheckRow } from '@/components/ui/CheckRow';
 import { Group } from '@/components/ui/Group';
+import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { nextOfEachHoliday } from '@/domain/coming-holidays';
+import { claimsOn } from '@/domain/day/entries';
 import { formatShortDate } from '@/domain/time/format';
 import { useEngineState } from '@/hooks/engine-provider';
-import { useLocale, useToday } from '@/hooks/use-app-state';
+import { useLocale, useOutlook, useToday } from '@/hooks/use-app-state';
 import type { RuleDraft } from '@/hooks/use-rule-draft';
 import { regionName } from '@/services/regions';
 
@@ -23,9 +25,14 @@ export function HolidayFields({ draft }: { draft: RuleDraft }): ReactElement {
   const today = useToday();
   const table = useEngineState((state) => state.holidays);
   const holidays = useMemo(() => nextOfEachHoliday(table, today), [table, today]);
+  const { schedule } = useOutlook();
+  const rotaRings = holidays.some(({ date }) =>
+    claimsOn(schedule.day(date)).some(({ source }) => source.kind === 'rota' && source.rule.ringsOnHolidays),
+  );
 
   return (
     <>
+      {rotaRings && <Notice text="Your rota is set to ring on holidays, so this rule skips its dates." />}
       <Group>
         <Row
           icon={Globe}

@@ -62,7 +62,8 @@ export function KindTabs({ value, onChange }: KindTabsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.xs, marginBottom: SPACE.xs },
-  tabs: { flex: 1 },
+  // With large text the button takes a line of its own.
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs, marginBottom: SPACE.xs },
+  tabs: { flexGrow: 1, flexShrink: 1 },
   more: { paddingHorizontal: SPACE.md },
 });

@@ -6,13 +6,7 @@ import { ruleEditorLink } from '@/components/editor/editor-links';
 import { Notice } from '@/components/ui/Notice';
 import { sourcePhrase } from '@/domain/day/explain';
 import { ruleName } from '@/domain/describe';
-import {
-  decidedDates,
-  describeSample,
-  firstOutranked,
-  nthWeekOverlap,
-  type Reach,
-} from '@/domain/rule-reach';
+import { decidedDates, describeSample, nthWeekOverlap, type Reach } from '@/domain/rule-reach';
 import { formatShortDate } from '@/domain/time/format';
 import { useToday } from '@/hooks/use-app-state';
 
@@ -20,24 +14,20 @@ import { useToday } from '@/hooks/use-app-state';
 export const NextDates = memo(function NextDates({ reach }: { reach: Reach }): ReactElement {
   const today = useToday();
   const { kind, time } = reach.rule;
-  const decided = decidedDates(reach);
-  const dates = decided.map((date) => formatShortDate(date, today));
-  const lost = firstOutranked(reach);
-  // Explains a gap in the dates on show, and no later one.
-  const gap =
-    lost && lost.date <= (decided.at(-1) ?? lost.date)
-      ? `\n${formatShortDate(lost.date, today)} follows ${sourcePhrase(lost.by)} instead.`
-      : '';
+  const { dates, gap } = decidedDates(reach);
+  // No-break spaces keep each date on one line.
+  const next = dates.map((date) => formatShortDate(date, today).replaceAll(' ', '\u00A0')).join(' · ');
+  const why = gap
+    ? `\n${formatShortDate(gap.date, today)} follows ${sourcePhrase(gap.decidedBy)} instead.`
+    : '';
   const older = kind === 'nthWeek' && nthWeekOverlap(reach, 'older');
   const newer = kind === 'nthWeek' && nthWeekOverlap(reach, 'newer');
 
   return (
     <>
-      {dates.length > 0 && (
-        <Footnote>{`${time === null ? 'Next OFF' : 'Next'}: ${dates.join(' · ')}${gap}`}</Footnote>
-      )}
+      {dates.length > 0 && <Footnote>{`${time === null ? 'Next OFF' : 'Next'}: ${next}${why}`}</Footnote>}
       {dates.length === 0 && !older && (
-        <Notice kind="warning" text={`This rule decides no date in the coming year.${gap}`} />
+        <Notice kind="warning" text={`This rule decides no date in the coming year.${why}`} />
       )}
       {older && (
         <Notice

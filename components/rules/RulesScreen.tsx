@@ -37,7 +37,7 @@ export function RulesScreen(): ReactElement {
       <WeekStrip />
       <Footnote>
         {onRota
-          ? 'Higher rules win, so your rota replaces this week.'
+          ? 'Your rota outranks these times.'
           : `Tap a day to ${used.length > 0 ? 'change it. Higher rules win.' : 'set its alarm, or start below.'}`}
       </Footnote>
       {lapsedKind && (

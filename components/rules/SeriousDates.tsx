@@ -18,7 +18,7 @@ export const SeriousDates = memo(function SeriousDates({ reach }: { reach: Reach
   const saved = useOutlook();
   const premium = useIsPremium();
   const gate = usePremiumGate();
-  const { covered, regular, blocked } = seriousCover(reach);
+  const { covered, regular, blocked } = seriousCover(reach, premium);
   const displaced = !premium && displacedDate(saved, reach.outlook, today);
 
   if (blocked) {
