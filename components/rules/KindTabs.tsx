@@ -64,6 +64,6 @@ export function KindTabs({ value, onChange }: KindTabsProps): ReactElement {
 const styles = StyleSheet.create({
   // With large text the button takes a line of its own.
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs, marginBottom: SPACE.xs },
-  tabs: { flexGrow: 1, flexShrink: 1 },
-  more: { paddingHorizontal: SPACE.md },
+  tabs: { flexGrow: 9, flexShrink: 1 },
+  more: { flexGrow: 1, paddingHorizontal: SPACE.md },
 });
