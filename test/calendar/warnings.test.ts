@@ -2,7 +2,7 @@ import { alarmChecks } from '@/domain/alarm-checks';
 import { changeSettings } from '@/domain/edits/settings';
 import { calendarWarnings } from '@/domain/warnings/calendar-warnings';
 
-import { DAILY, DAILY_SERIOUS, install, march } from '../support/phone';
+import { DAILY_SERIOUS, install, march } from '../support/phone';
 import { rotaRule } from '../support/schedule';
 
 type Phone = Awaited<ReturnType<typeof install>>;
