@@ -9,8 +9,7 @@ import type { StoredData } from '@/types/stored-data';
 import type { DayAlarm } from './resolution/resolve-day';
 import type { ScheduleInput } from './resolution/rule-book';
 import { createSchedule, type Schedule } from './resolution/schedule';
-import { occurrenceId } from './rings/ids';
-import { createForecast, type Forecast, type ForecastInput } from './serious/forecast';
+import { createForecast, type Forecast, type ForecastInput, hasFired } from './serious/forecast';
 import { motionBlock } from './serious/motion';
 import { addDays, dateOf, dayNumberOf } from './time/dates';
 
@@ -44,6 +43,7 @@ export function outlookBuilder(): (input: OutlookInput) => Outlook {
     ([a], [b]) => sameValues(scheduleParts(a), scheduleParts(b)),
   );
   const indexHistory = memoizeOne((history: Ring[]) => new Map(history.map((ring) => [ring.id, ring])));
+  const indexIds = memoizeOne((...ids: string[]) => new Set(ids));
   const outlookFor = memoizeOne(
     (input: ForecastInput & Pick<Outlook, 'finished'>): Outlook => ({
       schedule: input.schedule,
@@ -56,16 +56,21 @@ export function outlookBuilder(): (input: OutlookInput) => Outlook {
   return (input) => {
     const schedule = scheduleFor(input);
     const today = input.zone.dateAt(input.now);
+    const { history, alarms } = input.data;
+    const fired = {
+      finished: indexHistory(history),
+      underWay: indexIds(...alarms.rings.map(({ id }) => id)),
+    };
     const seriousLaterToday = schedule
       .day(today)
-      .alarms.some((alarm) => alarm.serious && alarm.at > input.now);
+      .alarms.some((alarm) => alarm.serious && alarm.at > input.now && !hasFired(alarm, fired));
     return outlookFor({
       schedule,
       uses: input.data.uses,
       premium: input.entitlement.premium,
       blocked: motionBlock(input.motion),
       from: seriousLaterToday ? today : addDays(today, 1),
-      finished: indexHistory(input.data.history),
+      ...fired,
     });
   };
 }
@@ -87,13 +92,12 @@ export function upcomingAlarms(
 ): DayAlarm[] {
   const today = dayNumberOf(schedule.zone.dateAt(now));
   const lastNeeded = dayNumberOf(schedule.zone.dateAt(until));
-  const fired = new Set(underWay.map((ring) => ring.id));
+  const fired = { finished, underWay: new Set(underWay.map((ring) => ring.id)) };
   const found: DayAlarm[] = [];
   // From yesterday, since a daylight-saving gap at 23:00 moves an alarm past midnight.
   for (let day = today - 1; day < today + SEARCH_DAYS && (found.length < count || day <= lastNeeded); day++) {
     for (const alarm of schedule.day(dateOf(day)).alarms) {
-      const id = occurrenceId(alarm);
-      if (alarm.at > now && !finished.has(id) && !fired.has(id)) found.push(alarm);
+      if (alarm.at > now && !hasFired(alarm, fired)) found.push(alarm);
     }
   }
   return found;

@@ -77,21 +77,23 @@ export class Collections {
     this.saveFailed = !(await this.write(this.data));
   }
 
-  /** Takes effect only once it is saved. */
+  /** Takes effect only once it is saved, and is never saved without the records that came before it. */
   async commit(changes: Partial<UserData>): Promise<boolean> {
-    const written = await this.write(changes);
+    const written = await this.write({ ...this.data, ...changes });
     if (written) this.data = { ...this.data, ...changes };
     return written;
   }
 
-  private async write(data: Partial<StoredData>): Promise<boolean> {
+  private async write(data: StoredData): Promise<boolean> {
     const names = COLLECTIONS.filter(
-      (name) => data[name] && data[name] !== this.saved[name] && !this.unreadable.includes(name),
+      (name) => data[name] !== this.saved[name] && !this.unreadable.includes(name),
     );
     const changes = Object.fromEntries(names.map((name) => [name, data[name]]));
     try {
       if (names.length > 0) await this.storage.write(changes);
     } catch {
+      // A write that was given up on may still land, so the next one puts back what is in force.
+      for (const name of names) delete this.saved[name];
       return false;
     }
     Object.assign(this.saved, changes);

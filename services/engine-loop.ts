@@ -1,8 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { missedNotice } from '@/domain/plan/notices';
+import { announcements } from '@/domain/plan/announcements';
 import type { Moment } from '@/domain/rings/moment';
-import { isUnseenMiss } from '@/domain/rings/records';
 import { settle } from '@/domain/rings/settle';
 import { motionBlock } from '@/domain/serious/motion';
 import { MINUTE } from '@/domain/time/dates';
@@ -39,6 +38,8 @@ export interface EngineLoop {
    * With `look`, the phone's permissions and notifications are read afresh first.
    */
   run<Result>(change: (turn: Turn) => Result | Promise<Result>, look?: boolean): Promise<Result>;
+  /** iOS removes a notification that is tapped or swiped, so the event is the only proof that it arrived. */
+  noteDelivered(id: string): void;
   idle(): Promise<void>;
 }
 
@@ -57,6 +58,7 @@ export function createEngineLoop(
   const ringer = new Ringer(device);
   const takeSnapshot = snapshotTaker(device);
 
+  const touchedIds: string[] = [];
   let status = ASSUMED_STATUS;
   let stayedOpen = false;
   let cancelTimer: Unsubscribe | undefined;
@@ -97,17 +99,14 @@ export function createEngineLoop(
       foreground: display.isForeground(),
       notificationsAllowed: status.access.notifications === 'granted',
       watching: notifier.wakesApp || stayedOpen,
-      displayedIds: status.displayedIds,
+      displayedIds: [...status.displayedIds, ...touchedIds.splice(0)],
       pendingIds: [...schedule.pending.keys()],
       incomplete: collections.unreadable.length > 0,
     };
     collections.record(settle(collections.data, moment));
     stayedOpen = moment.foreground;
 
-    const last = collections.data.history.at(-1);
-    const justMissed = last && isUnseenMiss(last) && !snapshot.outlook.finished.has(last.id);
-    const notices =
-      justMissed && !moment.foreground ? [missedNotice(last, moment.now, snapshot.locale.hour12)] : [];
+    const notices = announcements(snapshot.data, collections.data, moment, snapshot.locale.hour12);
     return { snapshot: snapshotAt(moment.now), moment, collections, vault, notices, extraState: {} };
   }
 
@@ -135,14 +134,17 @@ export function createEngineLoop(
     return store.getState();
   }
 
-  function setTimer({ foreground, wakeAt, data }: EngineState): void {
+  function lookAgainIn(wait: number | null): void {
     cancelTimer?.();
+    if (wait !== null) cancelTimer = clock.after(wait, () => void run(() => {}, true).catch(console.warn));
+  }
+
+  function setTimer({ foreground, wakeAt, data }: EngineState): void {
     const now = clock.now();
     const untilDue = Math.max(0, (wakeAt ?? Infinity) - now);
     // Each minute on screen, for the countdown and because no event tells of every clock or zone change.
     const wait = foreground ? Math.min(untilDue, MINUTE - (now % MINUTE)) : untilDue;
-    if (foreground || data.alarms.rings.length > 0)
-      cancelTimer = clock.after(wait, () => void run(() => {}, true));
+    lookAgainIn(foreground || data.alarms.rings.length > 0 ? wait : null);
   }
 
   async function bringPhoneInStep(state: EngineState, notices: PlannedNotification[]): Promise<void> {
@@ -167,13 +169,17 @@ export function createEngineLoop(
     queued++;
     return new Promise((resolve, reject) => {
       const pass = async (): Promise<void> => {
+        // Stands only if this pass throws, which must not stop the clock for good.
+        lookAgainIn(MINUTE);
         await Promise.all([
           collections.load(),
           vault.load(),
           (look || !store.getState().ready) && lookAtPhone(),
         ]);
         const turn = settleNow();
-        const result = await change(turn);
+        // A change that throws fails its caller alone. What has fallen due still rings.
+        const result = Promise.resolve(turn).then(change);
+        await succeeds(() => result);
         const state = await saveAndPublish(turn);
         setTimer(state);
         resolve(result);
@@ -190,5 +196,5 @@ export function createEngineLoop(
     while (queued > 0) await tail;
   }
 
-  return { store, run, idle };
+  return { store, run, idle, noteDelivered: (id) => void touchedIds.push(id) };
 }

@@ -7,6 +7,7 @@ import { isSerious } from '@/domain/rings/mission';
 import type { AccessTopic } from '@/types/access';
 
 import { succeeds } from './attempt';
+import { byDeadline, withDeadlines } from './deadlines';
 import type { Device, NotificationEvent } from './device';
 import { createEngineLoop, type Turn } from './engine-loop';
 import type { EngineState } from './engine-state';
@@ -69,13 +70,14 @@ function answerTo({ id, action }: NotificationEvent): RingAction | null {
 }
 
 export function createEngine(device: Device): Engine {
+  const bounded = withDeadlines(device);
   const loop = createEngineLoop(
-    device,
-    stepCounter(device.motion, (id, steps) => void act(recordSteps(id, steps))),
+    bounded,
+    stepCounter(bounded.motion, (id, steps) => void act(recordSteps(id, steps))),
   );
   const purchases = device.billing ? createPurchases(device.billing, loop) : null;
   let started: Promise<void> | undefined;
-  let verifying: Promise<void> | undefined;
+  let verifying: Promise<unknown> | undefined;
 
   const act = (action: RingAction | null, look: boolean = false): Promise<void> =>
     loop.run((turn) => {
@@ -84,7 +86,8 @@ export function createEngine(device: Device): Engine {
 
   function lookAndVerify(): Promise<void> {
     const looked = act(null, true);
-    verifying = purchases?.verify();
+    // A store that is slow to answer is still heard, but nothing waits for it.
+    if (purchases) verifying = succeeds(() => byDeadline(device.clock, purchases.verify()));
     return looked;
   }
 
@@ -118,7 +121,10 @@ export function createEngine(device: Device): Engine {
     start: () => (started ??= open()),
     refresh: () => lookAndVerify().then(idle),
     // An event only prompts a look. What is ringing comes from the clock and the records.
-    onNotification: (event) => act(answerTo(event), true).then(loop.idle),
+    onNotification(event) {
+      if (!device.notifier.wakesApp) loop.noteDelivered(event.id);
+      return act(answerTo(event), true).then(loop.idle);
+    },
     edit: (edit) => loop.run((turn) => saveEdit(edit, turn)),
     act: (action) => act(action),
     closeMission: () => loop.store.setState({ completedMission: null }),

@@ -44,20 +44,16 @@ export class PhoneSchedule {
     shouldYield,
   }: ScheduleRequest): Promise<number | null> {
     const { notifier, pending } = this;
-    const wanted = new Map(plan.map((item) => [item.id, item]));
+    const wanted = new Set(plan.map(({ id }) => id));
+    // An alarm's ids begin with its date and time, so the soonest go first.
+    const unwanted = [...pending.keys()].filter((id) => !wanted.has(id)).sort();
     let failures = 0;
 
-    const cancel = async (id: string): Promise<void> => {
-      if (!pending.has(id) || isProtected(id)) return;
+    const cancel = async (id: string | undefined): Promise<void> => {
+      if (id === undefined || !pending.has(id) || isProtected(id)) return;
       if (await succeeds(() => notifier.cancel(id))) pending.delete(id);
       else failures++;
     };
-
-    // Remove before adding: past its limit iOS drops notifications without a word.
-    for (const id of [...pending.keys()].filter((held) => !wanted.has(held))) {
-      if (shouldYield()) return null;
-      await cancel(id);
-    }
 
     const shared = `${sound.soundId} ${sound.vibrate} ${conditions}`;
     let last = plan.length - 1;
@@ -68,12 +64,21 @@ export class PhoneSchedule {
       if (held === signature || (held !== undefined && isProtected(id)) || at <= this.clock.now()) continue;
       if (shouldYield()) return null;
 
+      // One out, then one in. Past its limit iOS drops notifications without a word, and an app that is
+      // suspended half-way must not leave the phone empty.
+      await cancel(unwanted.shift());
       // What could not be cancelled still takes a slot, so the least important make room.
       const isFull = (): boolean => held === undefined && pending.size >= notifier.limit;
-      for (; isFull() && last > rank; last--) await cancel(plan[last]?.id ?? NOT_OURS);
+      while (isFull() && (unwanted.length > 0 || last > rank))
+        await cancel(unwanted.shift() ?? plan[last--]?.id);
       if (isFull()) continue;
       if (await succeeds(() => notifier.schedule(item, sound))) pending.set(id, signature);
       else failures++;
+    }
+
+    for (const id of unwanted) {
+      if (shouldYield()) return null;
+      await cancel(id);
     }
     return failures;
   }

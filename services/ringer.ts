@@ -1,4 +1,3 @@
-import { opening } from '@/domain/plan/alarm-notifications';
 import { readNotificationId } from '@/domain/rings/ids';
 import { isSounding } from '@/domain/rings/ring';
 import type { PlannedNotification } from '@/types/notification';
@@ -9,7 +8,8 @@ import type { EngineState } from './engine-state';
 
 /** Keeps the speaker and the delivered notifications in step with what is ringing. */
 export class Ringer {
-  private playing: boolean = false;
+  /** Null after a call that failed, since it may still have had its effect. */
+  private playing: boolean | null = false;
   private readonly device: Device;
 
   constructor(device: Device) {
@@ -29,8 +29,8 @@ export class Ringer {
     const sounding = state.data.alarms.rings.filter((ring) => isSounding(ring, now));
 
     const play = sounding.length > 0 && (foreground || speaker.worksInBackground);
-    if (play !== this.playing && (await succeeds(() => (play ? speaker.ring(sound) : speaker.silence())))) {
-      this.playing = play;
+    if (play !== this.playing) {
+      this.playing = (await succeeds(() => (play ? speaker.ring(sound) : speaker.silence()))) ? play : null;
     }
 
     const soundingIds = sounding.flatMap((ring) => [ring.id, ...(ring.mission?.joined ?? [])]);
@@ -41,15 +41,7 @@ export class Ringer {
       if (!isStale || !(await succeeds(() => notifier.dismiss(id)))) kept.push(id);
     }
 
-    // An alarm that was jumped over starts now, and the phone has no trigger for now.
-    const unannounced = sounding
-      .filter(
-        (ring) =>
-          !foreground && ring.soundsAt === now && Date.parse(ring.fireAt) < now && ring.snoozesUsed === 0,
-      )
-      .map((ring) => opening(ring, state.locale.hour12))
-      .filter(({ id }) => !kept.includes(id));
-    for (const notification of [...unannounced, ...notices]) {
+    for (const notification of notices) {
       if (await succeeds(() => notifier.show(notification, sound))) kept.push(notification.id);
     }
     return kept;

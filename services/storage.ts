@@ -34,6 +34,8 @@ export interface Storage {
 export function createStorage(store: KeyValueStore, clock: Clock): Storage {
   /** Values, by key, that are safe in the journal but may not have reached their own keys. */
   let journal: Record<string, unknown> = {};
+  /** Also after a write to it that was given up on, which may still land. */
+  let journalInUse = false;
   let journalRead: Promise<void> | null = null;
   /** Corrupt text, by key, that must be set aside before its key is written. */
   const corrupt = new Map<string, string>();
@@ -41,6 +43,7 @@ export function createStorage(store: KeyValueStore, clock: Clock): Storage {
   async function readJournal(): Promise<void> {
     try {
       const text = await store.get(STORAGE_KEYS.journal);
+      journalInUse = text !== null;
       if (text !== null) journal = decodeStored(JournalSchema, text).value ?? {};
     } catch (error) {
       journalRead = null;
@@ -70,15 +73,17 @@ export function createStorage(store: KeyValueStore, clock: Clock): Storage {
     const writeEach = async (): Promise<void> => {
       for (const [key, value] of Object.entries(values)) await store.set(key, encodeStored(value));
     };
-    if (Object.keys(values).length === 1 && Object.keys(journal).length === 0) return writeEach();
+    if (Object.keys(values).length === 1 && !journalInUse) return writeEach();
 
     // No platform writes several keys at once, so one write to the journal decides for all of them.
+    journalInUse = true;
     await store.set(STORAGE_KEYS.journal, encodeStored(values));
     journal = values;
     try {
       await writeEach();
       await store.remove(STORAGE_KEYS.journal);
       journal = {};
+      journalInUse = false;
     } catch {
       // The change is saved in the journal, and the next write finishes the job.
     }

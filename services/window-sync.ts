@@ -1,8 +1,9 @@
-import { HORIZON_DAYS } from '@/constants/limits';
-import { opening } from '@/domain/plan/alarm-notifications';
+import { HORIZON_DAYS, REMINDER_TIME } from '@/constants/limits';
+import { lastTrigger } from '@/domain/plan/alarm-notifications';
 import { firstUnscheduled, planWindow } from '@/domain/plan/window';
 import { planEnding } from '@/domain/premium/entitlement';
 import { readNotificationId } from '@/domain/rings/ids';
+import { isSounding } from '@/domain/rings/ring';
 import { addDays, MINUTE } from '@/domain/time/dates';
 import type { Armed } from '@/types/ring';
 
@@ -10,13 +11,21 @@ import type { Notifier } from './device';
 import type { Coverage, EngineState } from './engine-state';
 import type { PhoneSchedule } from './phone-schedule';
 
-function protector({ unreadable, data, outlook, now, foreground }: EngineState): (id: string) => boolean {
-  const { rings } = data.alarms;
-  // The app can wake a moment before the phone delivers. Off screen, that delivery is the alarm.
-  const arriving = rings
-    .filter((ring) => !foreground && ring.state === 'ringing' && now - ring.soundsAt < MINUTE)
-    .filter((ring) => ring.snoozesUsed > 0 || ring.soundsAt === Date.parse(ring.fireAt))
-    .map((ring) => opening(ring, false).id);
+/** The app can wake a moment before the phone delivers. What fell due this minute is left to arrive. */
+function arrivingIds({ data, now, zone, foreground }: EngineState): string[] {
+  const { rings, reminded } = data.alarms;
+  // On screen the app rings by itself.
+  const alarms = rings
+    .filter((ring) => !foreground && isSounding(ring, now))
+    .flatMap((ring) => lastTrigger(ring, now))
+    .filter(({ at }) => now - at < MINUTE);
+  return [...alarms.map(({ id }) => id), ...(zone.timeAt(now) === REMINDER_TIME ? reminded : [])];
+}
+
+function protector(state: EngineState): (id: string) => boolean {
+  const { unreadable, outlook } = state;
+  const { rings } = state.data.alarms;
+  const arriving = arrivingIds(state);
   const hasFired = (ringId: string = ''): boolean =>
     outlook.finished.has(ringId) || rings.some(({ id }) => id === ringId);
 

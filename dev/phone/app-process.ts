@@ -42,7 +42,7 @@ export class AppProcess {
       if (!this.alive) return;
       const { faults, calls } = this.system;
       calls[name] = (calls[name] ?? 0) + 1;
-      const kill = faults.takeKill();
+      const kill = faults.takeKill(name);
       if (kill !== 'before') {
         const attempt = async (): Promise<T> => {
           if (faults.takeFailure(name, key)) throw new Error(`Simulated failure of ${name}.`);

@@ -21,6 +21,8 @@ export type KillMoment = 'before' | 'after';
 
 /** Failures and kills that are waiting for their device call. */
 export class Faults {
+  /** Those that have met their call, oldest first. */
+  readonly struck: { call: DeviceCall; killed: boolean }[] = [];
   private failures: { call: DeviceCall; key?: string; times: number }[] = [];
   private kill: { callsLeft: number; moment: KillMoment } | null = null;
 
@@ -39,14 +41,17 @@ export class Faults {
 
   takeFailure(call: DeviceCall, key?: string): boolean {
     const failure = this.failures.find((it) => it.call === call && it.times > 0 && (it.key ?? key) === key);
-    if (failure) failure.times -= 1;
-    return failure !== undefined;
+    if (!failure) return false;
+    failure.times -= 1;
+    this.struck.push({ call, killed: false });
+    return true;
   }
 
-  takeKill(): KillMoment | null {
+  takeKill(call: DeviceCall): KillMoment | null {
     if (!this.kill || --this.kill.callsLeft > 0) return null;
     const { moment } = this.kill;
     this.kill = null;
+    this.struck.push({ call, killed: true });
     return moment;
   }
 }

@@ -1,6 +1,9 @@
 import { IANAZone } from 'luxon';
+import { memoizeOne } from 'memoize-one';
 
+import { firstPassing } from '@/domain/plan/first-passing';
 import { MINUTE } from '@/domain/time/dates';
+import { createZone } from '@/domain/time/zone';
 import type { Instant } from '@/types/fields';
 import { isAlarm, type AlarmSound, type PlannedNotification } from '@/types/notification';
 
@@ -9,6 +12,8 @@ import { type Delivery, type PhoneState } from './state';
 
 const PENDING_LIMIT = { ios: 64, android: 50 };
 const DISPLAYED_LIMIT = 100;
+
+const zoneNamed = memoizeOne(createZone);
 
 /** The system's side of local notifications. It outlives the app's process. */
 export class NotificationCenter {
@@ -35,7 +40,7 @@ export class NotificationCenter {
       state.pending.shift();
     }
     const armed = state.platform === 'ios' || state.permissions.exactAlarms === 'granted';
-    state.pending.push({ ...notification, sound, armed });
+    state.pending.push({ ...notification, at: this.firesAt(notification.at), sound, armed });
   }
 
   cancel(id: string): void {
@@ -95,6 +100,11 @@ export class NotificationCenter {
       trigger.at = wallTime - to.offset(estimate) * MINUTE;
     }
     this.afterTimeJump();
+  }
+
+  private firesAt(at: Instant): Instant {
+    const first = this.state.platform === 'ios' ? firstPassing(at, zoneNamed(this.clock.zone())) : at;
+    return first > this.clock.now() ? first : at;
   }
 
   private isAudible(notification: PlannedNotification): boolean {

@@ -3,7 +3,7 @@ import type { AlarmKind, PlannedNotification } from '@/types/notification';
 import type { Ring, SeriousRing } from '@/types/ring';
 
 import { alarmNotificationId } from '../rings/ids';
-import { currentRepeat, missionDeadline, repeatInstant } from '../rings/mission';
+import { currentRepeat, isSerious, missionDeadline, repeatInstant } from '../rings/mission';
 import { snoozesLeft } from '../rings/ring';
 import { MINUTE } from '../time/dates';
 import { formatTime } from '../time/format';
@@ -48,4 +48,10 @@ export function repeat(ring: SeriousRing, nth: number, now: Instant, hour12: boo
   const number = currentRepeat(ring, now) + nth;
   const at = repeatInstant(ring, number);
   return at < missionDeadline(ring) ? [notify(ring, 'repeat', number, at, hour12)] : [];
+}
+
+/** The trigger that began the present bout of ringing. A ring that started late had none. */
+export function lastTrigger(ring: Ring, now: Instant): PlannedNotification[] {
+  if (isSerious(ring) && currentRepeat(ring, now) > 0) return repeat(ring, 0, now, false);
+  return ring.snoozesUsed > 0 || ring.soundsAt === Date.parse(ring.fireAt) ? [opening(ring, false)] : [];
 }

@@ -12,6 +12,7 @@ import { isSerious, withNewMission } from '../rings/mission';
 import { ringFor } from '../rings/ring';
 import { DAY } from '../time/dates';
 import { followUps, opening, repeat } from './alarm-notifications';
+import { firstPassing } from './first-passing';
 import { openAppNotice, planEndingNotice, restReminder } from './notices';
 
 export interface WindowInput {
@@ -42,8 +43,14 @@ export function firstUnscheduled(
   return upcoming.find((alarm) => !ids.has(alarmNotificationId(occurrenceId(alarm), 'ring')));
 }
 
+/** Where the notice that asks the user to open the app ranks, should it turn out to be needed. */
+const NOTICE = 'notice';
+
 /** Everything worth a slot, most important first. It is read only as far as there are slots. */
-function* candidates(input: WindowInput, upcoming: DayAlarm[]): Generator<PlannedNotification> {
+function* candidates(
+  input: WindowInput,
+  upcoming: DayAlarm[],
+): Generator<PlannedNotification | typeof NOTICE> {
   const { now, outlook, hour12, phone } = input;
   const asRing = (alarm: DayAlarm): Ring => ringFor(outlook.schedule, alarm);
   const asMission = (alarm: DayAlarm): SeriousRing => withNewMission(asRing(alarm), input.settings);
@@ -65,6 +72,7 @@ function* candidates(input: WindowInput, upcoming: DayAlarm[]): Generator<Planne
   const nextSerious = upcoming.find(serious);
   if (nextRegular) yield* inFull(asRing(nextRegular));
   if (nextSerious) yield* [...inFull(asMission(nextSerious)), reminder(nextSerious)];
+  yield NOTICE;
   if (input.planEnding) yield planEndingNotice(input.planEnding);
 
   const near = upcoming.filter((alarm) => alarm.at <= now + WINDOW_DAYS * DAY);
@@ -83,6 +91,14 @@ function* candidates(input: WindowInput, upcoming: DayAlarm[]): Generator<Planne
   for (const alarm of upcoming.slice(near.length)) yield firstRing(alarm);
 }
 
+function canSchedule({ id, at, kind }: PlannedNotification, { now, log, outlook }: WindowInput): boolean {
+  if (at <= now || at > now + HORIZON_DAYS * DAY || log.reminded.includes(id)) return false;
+  if (kind !== 'followUp' && kind !== 'repeat') return true;
+  // In a repeated hour it would sound an hour early, before its own alarm, so it waits until that has passed.
+  const first = firstPassing(at, outlook.schedule.zone);
+  return first === at || first <= now;
+}
+
 /** A day ahead or, where even that is past, with the last alarm that the phone holds. */
 function askToOpen(unscheduled: DayAlarm, upcoming: DayAlarm[], now: Instant): PlannedNotification {
   const lastHeld = upcoming[upcoming.indexOf(unscheduled) - 1] ?? unscheduled;
@@ -96,17 +112,20 @@ export function planWindow(input: WindowInput): WindowPlan {
 
   const slots = new Map<string, PlannedNotification>();
   let lastId = '';
+  let noticeRank = phone.limit;
   for (const candidate of candidates(input, upcoming)) {
-    const { id, at } = candidate;
-    if (at <= now || at > now + HORIZON_DAYS * DAY || slots.has(id) || log.reminded.includes(id)) continue;
-    slots.set(id, candidate);
-    lastId = id;
-    if (slots.size === phone.limit) break;
+    if (candidate === NOTICE) noticeRank = slots.size;
+    else if (!slots.has(candidate.id) && canSchedule(candidate, input)) {
+      slots.set(candidate.id, candidate);
+      lastId = candidate.id;
+      if (slots.size === phone.limit) break;
+    }
   }
 
   // The notice outranks the least important slot.
   if (slots.size === phone.limit && firstUnscheduled(upcoming, slots)) slots.delete(lastId);
   const unscheduled = firstUnscheduled(upcoming, slots);
-  const notice = unscheduled ? [askToOpen(unscheduled, upcoming, now)] : [];
-  return { notifications: [...slots.values(), ...notice], upcoming };
+  const notifications = [...slots.values()];
+  if (unscheduled) notifications.splice(noticeRank, 0, askToOpen(unscheduled, upcoming, now));
+  return { notifications, upcoming };
 }

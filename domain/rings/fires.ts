@@ -45,7 +45,6 @@ function alarmBehind(schedule: Schedule, { date, ringId }: AlarmNotificationRef)
 /** Every fire since the log was last settled, in order. It may name an occurrence twice, or one already known. */
 export function findFires(log: AlarmLog, moment: Moment): Fire[] {
   const { now, schedule, watching } = moment;
-  const travelled = log.settled !== null && log.settled.zone !== schedule.zone.name;
   const displayed = moment.displayedIds.flatMap((id) => readNotificationId(id) ?? []);
   const isDisplayed = (ringId: string): boolean => displayed.some((shown) => shown.ringId === ringId);
 
@@ -62,7 +61,8 @@ export function findFires(log: AlarmLog, moment: Moment): Fire[] {
     const armed = log.armed.find(({ id }) => id === armedId);
     const sounded = soundedOnTime(ring, armed);
     const late = now - dueAt;
-    const startsLate = sounded === 'no' && late >= ON_TIME && late < RING_LENGTH;
+    const aboutToSound = moment.foreground || isDisplayed(ring.id) || armed?.at === dueAt;
+    const startsLate = late < ON_TIME ? !aboutToSound : sounded === 'no' && late < RING_LENGTH;
     // An alarm that is over, or that an unreadable ledger cannot judge, is what the phone was given.
     const asArmed = armed && (late >= RING_LENGTH || moment.incomplete) ? armed.serious : true;
     return {
@@ -74,12 +74,11 @@ export function findFires(log: AlarmLog, moment: Moment): Fire[] {
   /** A closed app rang it, and then travel or a change of the clock put its time ahead again. */
   function rangEarlier(armed: Armed): Fire[] {
     const ref = readNotificationId(armed.id);
-    const leftThePhone = travelled && armed.at <= now && !moment.pendingIds.includes(armed.id);
-    const alarm = ref && (leftThePhone || isDisplayed(ref.ringId)) && alarmBehind(schedule, ref);
+    // Only on proof. A trigger that has merely gone may have fallen due while the phone was off for the flight.
+    const alarm = ref && isDisplayed(ref.ringId) && alarmBehind(schedule, ref);
     if (!alarm || alarm.at <= now) return [];
     // With the clock set back there is no telling when, so long enough ago to be over.
-    const fire = fireOf(alarm, armed.at <= now ? armed.at : now - MISSION_HOURS * HOUR);
-    return fire.ring.sounded === 'no' ? [] : [fire];
+    return [fireOf(alarm, armed.at <= now ? armed.at : now - MISSION_HOURS * HOUR)];
   }
 
   /** The phone is ringing for something that unreadable or damaged data cannot explain. It rings. */

@@ -3,7 +3,7 @@ import type { AlarmLog, Ring, SeriousRing } from '@/types/ring';
 import type { RingRecords } from '@/types/stored-data';
 
 import { charge } from '../serious/ledger';
-import { timestampOf } from '../time/dates';
+import { MINUTE, timestampOf } from '../time/dates';
 import { type Fire, findFires } from './fires';
 import { readNotificationId } from './ids';
 import { isSerious, joinMission, topUpRepeats, withNewMission } from './mission';
@@ -57,9 +57,11 @@ function attend(records: RingRecords, ring: Ring, moment: Moment): RingRecords {
   return account(records, missionOpen ? topUpRepeats(current, moment.now) : current, moment);
 }
 
-function markSettled(log: AlarmLog, { now, schedule: { zone }, incomplete }: Moment): AlarmLog {
+function markSettled(log: AlarmLog, { now, schedule: { zone }, pendingIds, incomplete }: Moment): AlarmLog {
   const reminders = log.armed
     .filter(({ id, at }) => at <= now && !readNotificationId(id))
+    // One that is still pending well past its time has moved west with an iPhone.
+    .filter(({ id, at }) => now - at < MINUTE || !pendingIds.includes(id))
     .map(({ id }) => id);
   const reminded = [...new Set([...log.reminded, ...reminders])].slice(-REMEMBERED_REMINDERS);
   // The mark stays put while data is unreadable, so that this stretch is settled again with all of it.

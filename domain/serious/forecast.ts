@@ -1,7 +1,7 @@
 import type { LocalDate } from '@/types/fields';
 import type { SeriousUse, UseKind } from '@/types/serious-use';
 
-import type { ResolvedDay } from '../resolution/resolve-day';
+import type { DayAlarm, ResolvedDay } from '../resolution/resolve-day';
 import type { Schedule } from '../resolution/schedule';
 import { occurrenceId } from '../rings/ids';
 import { addDays, monthOf } from '../time/dates';
@@ -26,6 +26,16 @@ export interface ForecastInput {
   /** The first date on which a Serious alarm can still fire. */
   from: LocalDate;
   finished: ReadonlyMap<string, unknown>;
+  underWay: ReadonlySet<string>;
+}
+
+/** After travel west or a change of the clock, that can be so of an alarm whose time lies ahead. */
+export function hasFired(
+  alarm: DayAlarm,
+  { finished, underWay }: Pick<ForecastInput, 'finished' | 'underWay'>,
+): boolean {
+  const id = occurrenceId(alarm);
+  return finished.has(id) || underWay.has(id);
 }
 
 /** Plays the coming Serious dates through the same `charge` that real fires use, as far as it is asked. */
@@ -35,12 +45,10 @@ export function createForecast({
   premium,
   blocked,
   from,
-  finished,
+  ...fired
 }: ForecastInput): Forecast {
   const wantsUse = (day: ResolvedDay): boolean =>
-    day.serious &&
-    day.date >= from &&
-    day.alarms.some((alarm) => alarm.serious && !finished.has(occurrenceId(alarm)));
+    day.serious && day.date >= from && day.alarms.some((alarm) => alarm.serious && !hasFired(alarm, fired));
   const play = (ledger: SeriousUse[], date: LocalDate): SeriousUse[] =>
     (wantsUse(schedule.day(date)) && charge(ledger, date, date, false)) || ledger;
 

@@ -135,3 +135,12 @@ test('an unreadable keychain leaves Premium alarms as they were', async () => {
   await phone.restart();
   expect([phone.state().entitlement.premium, phone.pendingAt('ring')[0]]).toEqual([true, march(2, '05:00')]);
 });
+
+test('an edit is never held against the past because the settled mark could not be saved', async () => {
+  const phone = await install();
+  phone.faults.fail('storage.set', { key: STORAGE_KEYS.alarms });
+  await phone.advanceTo(march(1, '15:00'));
+  expect(await phone.edit(saveRule({ ...DAILY, time: '14:55' }))).toEqual({ ok: true });
+  await phone.restart();
+  expect([phone.rings(), phone.history()]).toEqual([[], []]);
+});

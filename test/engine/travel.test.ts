@@ -1,4 +1,4 @@
-import { snoozeRing, stopRing } from '@/domain/rings/actions';
+import { reportStuckPedometer, snoozeRing, stopRing } from '@/domain/rings/actions';
 
 import { DAILY_SERIOUS, install, march, PLATFORMS } from '../support/phone';
 
@@ -75,4 +75,48 @@ test.each([
   await phone.reboot(minutes);
   expect([phone.isPlaying(), phone.uses().length]).toEqual([rings, Number(rings)]);
   expect(phone.log().displayed.some(({ serious }) => serious)).toBe(rings);
+});
+
+describe('a closed iPhone flown west', () => {
+  test('rings an alarm that fell due while it was switched off', async () => {
+    const phone = await install();
+    await phone.advanceTo(march(2, '02:00'));
+    await phone.reboot(360);
+    await phone.setZone('America/Los_Angeles');
+    await phone.open();
+    expect(phone.pendingAt('ring')[0]).toBe(march(2, '09:30'));
+  });
+
+  test('does not repeat one whose only notification was swiped away', async () => {
+    const phone = await install();
+    await phone.kill();
+    await phone.advanceTo(march(9, '08:00'));
+    await phone.setZone('America/Los_Angeles');
+    await phone.press(phone.delivered().at(-1)!.id, 'dismiss');
+    expect(phone.pendingAt('ring')[0]).toBe(march(10, '09:30'));
+  });
+
+  test('keeps the rest reminder when opened between the old 21:00 and the new', async () => {
+    const phone = await install({ rules: [DAILY_SERIOUS] });
+    await phone.kill();
+    await phone.setZone('America/Los_Angeles');
+    await phone.advanceTo(march(1, '22:00'));
+    await phone.open();
+    expect(phone.pendingAt('reminder')[0]).toBe(march(2, '00:00'));
+  });
+});
+
+test("a clock put right after being a day ahead keeps tonight's rest reminder", async () => {
+  const phone = await install({ rules: [DAILY_SERIOUS] });
+  await phone.setClock(march(2, '12:00'));
+  await phone.setClock(march(1, '12:05'));
+  expect(phone.pendingAt('reminder')[0]).toBe(march(1, '21:00'));
+});
+
+test('a ring under way whose time is ahead again holds no use in the forecast', async () => {
+  const phone = await install({ rules: [DAILY_SERIOUS] });
+  await phone.advanceTo(march(2, '06:30'));
+  await phone.answer(reportStuckPedometer);
+  await phone.setZone('America/Chicago');
+  expect(phone.state().outlook.forecast('2027-03-06')).toMatchObject({ rings: true, use: 'monthly' });
 });

@@ -1,7 +1,7 @@
 import { saveOverride } from '@/domain/edits/exceptions';
 import { saveRule } from '@/domain/edits/rules';
 import { changeSettings } from '@/domain/edits/settings';
-import { snoozeRing } from '@/domain/rings/actions';
+import { snoozeRing, startTestAlarm, stopRing } from '@/domain/rings/actions';
 import { timeOf } from '@/domain/time/dates';
 
 import { DAILY, DAILY_SERIOUS, install, march } from '../support/phone';
@@ -89,6 +89,15 @@ describe.each([
     expect([phone.pending().length, phone.state().coverage?.failed]).toEqual([limit - 1, true]);
     await phone.advanceMinutes(1);
     expect([phone.pending().length, phone.state().coverage?.failed]).toEqual([limit, false]);
+  });
+
+  test('keeps the notice ahead of later alarms when slots cannot be freed', async () => {
+    const phone = await install({ platform, rules: [] });
+    await phone.answer(startTestAlarm);
+    phone.faults.fail('notifier.cancel');
+    await phone.answer(stopRing(phone.rings()[0].id));
+    await phone.edit(saveRule(DAILY));
+    expect([phone.pendingAt('notice').length, phone.log().overflows]).toEqual([1, 0]);
   });
 
   test('finds a slot for a snooze when its follow-ups cannot be cancelled', async () => {

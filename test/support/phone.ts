@@ -2,6 +2,8 @@ import { createPhone, type SimulatedPhone } from '@/dev/phone/phone';
 import type { Setup } from '@/dev/phone/setup';
 import type { Edit } from '@/domain/edits/edit';
 import type { RingAction } from '@/domain/rings/actions';
+import type { Device } from '@/services/device';
+import { createEngine } from '@/services/engine';
 
 import { EVERY_DAY, MONDAY_NOON, weekdayRule } from './schedule';
 
@@ -32,8 +34,10 @@ function shortcuts(phone: SimulatedPhone) {
 }
 
 /** The real engine on a simulated phone, at noon on Monday 1 March 2027, with a daily 6:30 alarm. */
-export async function install(setup: Setup = {}) {
-  const phone = createPhone();
+export async function install(setup: Setup = {}, adapt = (device: Device) => device) {
+  const phone = createPhone({ createEngine: (device) => createEngine(adapt(device)) });
   await phone.install({ ...MONDAY_NOON, rules: [DAILY], ...setup });
   return Object.assign(phone, shortcuts(phone));
 }
+
+export type TestPhone = Awaited<ReturnType<typeof install>>;
