@@ -1,0 +1,16 @@
+import { soak } from './life';
+import type { Tally } from './tally';
+
+test.each([
+  ['ios', 2],
+  ['android', 1],
+])(
+  'a slice of the soak on %s agrees with the model',
+  async (_, firstSeed) => {
+    const tally: Tally = {};
+    for (let life = 0; life < 6; life++) await soak(firstSeed + 2 * life, tally);
+    expect(tally.Checked['alarms rung on time']).toBeGreaterThan(100);
+    expect(tally.Simulated['kills during a call']).toBeGreaterThan(10);
+  },
+  300_000,
+);
