@@ -6,11 +6,11 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 
 import { CELL_TEXT_SCALE } from '@/components/calendar/cell-look';
 import { MonthGrid } from '@/components/calendar/MonthGrid';
-import type { Pager } from '@/components/calendar/use-month-pager';
 import { WeekdayNames } from '@/components/calendar/WeekdayNames';
 import { SPACE, TOUCH_TARGET } from '@/constants/scales';
 import { monthOnPage, weeksOf } from '@/domain/month-layout';
 import { useLocale, useOutlook } from '@/hooks/use-app-state';
+import type { Pager } from '@/hooks/use-pager';
 import type { LocalDate } from '@/types/fields';
 
 const TALLEST_MONTH = 624;
