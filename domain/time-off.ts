@@ -5,6 +5,7 @@ import type { Instant, LocalDate } from '@/types/fields';
 import type { DayAlarm } from './resolution/resolve-day';
 import { findDays, type Schedule } from './resolution/schedule';
 import { addDays, daysBetween } from './time/dates';
+import { formatShortDate, formatTime } from './time/format';
 
 export type DateRange = Pick<TimeOff, 'startDate' | 'endDate'>;
 
@@ -39,4 +40,9 @@ export function stillRinging(schedule: Schedule, range: DateRange, now: Instant)
   return findDays(schedule, search, (day) => day.alarms.length > 0)
     .flatMap((day) => day.alarms)
     .filter((alarm) => alarm.at > now);
+}
+
+/** "Fri, Mar 19 at 6:30". */
+export function describeAlarm({ date, time }: DayAlarm, today: LocalDate, hour12: boolean): string {
+  return `${formatShortDate(date, today)} at ${formatTime(time, hour12)}`;
 }

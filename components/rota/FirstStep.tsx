@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Footnote } from '@/components/day/Footnote';
+import type { Way } from '@/components/rota/CycleFields';
 import { PatternGallery } from '@/components/rota/PatternGallery';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
@@ -11,18 +12,17 @@ import { SPACE } from '@/constants/scales';
 
 interface FirstStepProps {
   onPick: (pattern: string) => void;
-  onPaint: () => void;
-  onType: () => void;
+  onOwn: (way: Way) => void;
 }
 
-export function FirstStep({ onPick, onPaint, onType }: FirstStepProps): ReactElement {
+export function FirstStep({ onPick, onOwn }: FirstStepProps): ReactElement {
   const look = { variant: 'tonal', size: 'small', style: styles.way } as const;
   return (
     <Screen title="New rota" leading="close">
       <Footnote>Pick the pattern you work, or make your own.</Footnote>
       <View style={styles.ways}>
-        <Button label="Paint days" icon={Paintbrush} onPress={onPaint} {...look} />
-        <Button label="Type letters" icon={Keyboard} onPress={onType} {...look} />
+        <Button label="Paint days" icon={Paintbrush} onPress={() => onOwn('paint')} {...look} />
+        <Button label="Type letters" icon={Keyboard} onPress={() => onOwn('type')} {...look} />
       </View>
       <PatternGallery onPick={onPick} />
     </Screen>

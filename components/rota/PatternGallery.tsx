@@ -42,9 +42,10 @@ export function PatternGallery({ onPick }: { onPick: (pattern: string) => void }
   );
 }
 
-/** A fortnight to a line. */
+/** A fortnight to a line, or a cycle of sixteen days on one. */
 function CyclePicture({ pattern }: { pattern: string }): ReactElement {
   const colorsOf = useShiftColors();
+  const width = pattern.length === 16 ? '5.4%' : '6.3%';
   return (
     <View aria-hidden style={styles.picture}>
       {[...pattern].map((code, index) => {
@@ -53,7 +54,10 @@ function CyclePicture({ pattern }: { pattern: string }): ReactElement {
         return (
           <View
             key={index}
-            style={[styles.day, { backgroundColor: container, borderColor: shift ? color : container }]}
+            style={[
+              styles.day,
+              { width, backgroundColor: container, borderColor: shift ? color : container },
+            ]}
           >
             {shift && (
               <Text variant="small" weight="bold" allowFontScaling={false} style={{ color }}>
@@ -73,7 +77,6 @@ const styles = StyleSheet.create({
   name: { flex: 1 },
   picture: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 3 },
   day: {
-    width: '6.3%',
     height: 22,
     marginRight: '0.8%',
     alignItems: 'center',

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { Footnote } from '@/components/day/Footnote';
 import { ruleEditorLink } from '@/components/editor/editor-links';
 import { EditorScreen } from '@/components/editor/EditorScreen';
-import { CycleFields } from '@/components/rota/CycleFields';
+import { CycleFields, type Way } from '@/components/rota/CycleFields';
 import { DateFields } from '@/components/rota/DateFields';
 import { FirstStep } from '@/components/rota/FirstStep';
 import { LapsedRota } from '@/components/rota/LapsedRota';
@@ -12,6 +12,7 @@ import { LapsedScreen } from '@/components/rota/LapsedScreen';
 import { MonthPreview } from '@/components/rota/MonthPreview';
 import { RotaOptions } from '@/components/rota/RotaOptions';
 import { ShiftFields } from '@/components/rota/ShiftFields';
+import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { ruleName } from '@/domain/describe';
@@ -33,7 +34,7 @@ export function RotaEditor({ saved }: { saved?: RotaRule }): ReactElement {
   const premium = useIsPremium();
   const { draft, change, rota, dirty, save, previous, saveEndingPrevious } = useRotaDraft(saved);
   const preview = usePreview(saveEndingPrevious);
-  const [step, setStep] = useState<'choosing' | 'editing' | 'typing'>(saved ? 'editing' : 'choosing');
+  const [way, setWay] = useState<Way | null>(saved ? 'ready' : null);
   const [askingDay, setAskingDay] = useState(false);
 
   const remove = saved && {
@@ -45,7 +46,7 @@ export function RotaEditor({ saved }: { saved?: RotaRule }): ReactElement {
 
   function pick(pattern: string): void {
     change(pickPattern(pattern, today));
-    setStep('editing');
+    setWay('ready');
     setAskingDay(true);
   }
 
@@ -71,9 +72,7 @@ export function RotaEditor({ saved }: { saved?: RotaRule }): ReactElement {
     );
   }
 
-  if (step === 'choosing') {
-    return <FirstStep onPick={pick} onPaint={() => setStep('editing')} onType={() => setStep('typing')} />;
-  }
+  if (!way) return <FirstStep onPick={pick} onOwn={setWay} />;
 
   const note = dayOneNote(draft, rota, today);
   return (
@@ -93,7 +92,7 @@ export function RotaEditor({ saved }: { saved?: RotaRule }): ReactElement {
           action={{ label: 'Switch it on', onPress: () => change({ enabled: true }) }}
         />
       )}
-      <CycleFields draft={draft} change={change} typing={step === 'typing'} onPick={pick} />
+      <CycleFields draft={draft} change={change} way={way} onPick={pick} />
       <SectionLabel>Alarms</SectionLabel>
       <ShiftFields draft={draft} change={change} />
       <SectionLabel>Dates</SectionLabel>
@@ -103,6 +102,14 @@ export function RotaEditor({ saved }: { saved?: RotaRule }): ReactElement {
       <SectionLabel>Preview</SectionLabel>
       <MonthPreview preview={preview} from={askedDate(draft, today)} />
       <RotaOptions draft={draft} change={change} />
+      {saved && (
+        <Button
+          label="Move to a new rota"
+          variant="text"
+          size="small"
+          onPress={() => router.replace('/rota/new')}
+        />
+      )}
     </EditorScreen>
   );
 }

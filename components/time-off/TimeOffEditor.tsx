@@ -3,13 +3,14 @@ import { shallow } from 'zustand/shallow';
 
 import { EditorScreen } from '@/components/editor/EditorScreen';
 import { LapsedScreen } from '@/components/rota/LapsedScreen';
+import { FirstMorningBack } from '@/components/time-off/FirstMorningBack';
 import { LapsedTimeOff } from '@/components/time-off/LapsedTimeOff';
 import { RangeField } from '@/components/time-off/RangeField';
-import { TimeOffOutcome } from '@/components/time-off/TimeOffOutcome';
+import { StillRinging } from '@/components/time-off/StillRinging';
 import { TextField } from '@/components/ui/TextField';
 import { deleteTimeOff, saveTimeOff } from '@/domain/edits/exceptions';
 import { labelError } from '@/domain/label-error';
-import type { RangeChoice } from '@/domain/time-off';
+import { firstMorningBack, type RangeChoice } from '@/domain/time-off';
 import { useEngine } from '@/hooks/engine-provider';
 import { useIsPremium, useToday } from '@/hooks/use-app-state';
 import { usePreview } from '@/hooks/use-preview';
@@ -58,8 +59,13 @@ export function TimeOffEditor({ saved }: { saved?: TimeOff }): ReactElement {
       inputError={range ? null : 'Tap your first day off on the calendar.'}
       remove={remove}
     >
+      {premium && (
+        <FirstMorningBack
+          alarm={range && preview.ok ? firstMorningBack(preview.outlook.schedule, range) : undefined}
+        />
+      )}
       <RangeField value={choice} onChange={setChoice} />
-      {range && preview.ok && <TimeOffOutcome outlook={preview.outlook} range={range} />}
+      {range && preview.ok && <StillRinging schedule={preview.outlook.schedule} range={range} />}
       <TextField
         label="Name (optional)"
         value={label}

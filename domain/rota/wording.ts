@@ -17,15 +17,22 @@ export function spokenCycle(pattern: string, shifts: readonly Shift[]): string {
     .join(', ');
 }
 
+/** "D Day · N Night · O off". */
+export function letterKey(shifts: readonly Shift[]): string {
+  return [...shifts, { code: OFF_CODE, name: 'off' }]
+    .map(({ code, name }) => `${code}\u00A0${name}`)
+    .join(' · ');
+}
+
 export function workload(pattern: string): string {
   const worked = [...pattern].filter((code) => code !== OFF_CODE).length;
-  return `Rings on ${worked} of every ${pattern.length} days`;
+  return worked > 0 ? `Rings on ${worked} of every ${pattern.length} days` : 'Or tap for a common one';
 }
 
 /** Helps to find `date` in the cycle. In a fortnight that follows the week it can be only one of two days. */
 export function cycleDayHint(pattern: string, date: LocalDate): string {
   if (!commonPattern(pattern)?.fromMonday)
-    return 'Tap its place in the cycle. A night shift counts on the day it begins.';
+    return 'Tap its place in the cycle. A night shift counts on the day its alarm rings.';
   const day = weekdayOf(date) || 7;
   return `Day 1 is a Monday, so it is day ${day} in the first week or day ${day + 7} in the second.`;
 }
