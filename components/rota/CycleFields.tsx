@@ -57,6 +57,27 @@ export function CycleFields({ draft, change, way, onPick }: CycleFieldsProps): R
     change(paintDay(day, brush));
   }
 
+  const letters = (
+    <GroupSection>
+      <TextField
+        label="Pattern as letters"
+        value={draft.typed ?? (firstWorked ? pattern : '')}
+        onChangeText={(text) => change(typePattern(text))}
+        onFocus={() => setInField(true)}
+        onBlur={() => setInField(false)}
+        error={justBegun ? null : typingError(draft)}
+        hint={letterKey(shifts)}
+        placeholder="Like DDNNOOOO"
+        autoFocus={way === 'type'}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        enterKeyHint="done"
+      />
+    </GroupSection>
+  );
+
   return (
     <>
       {/* Above the days, so that nothing moves under the finger as the cycle grows. */}
@@ -67,26 +88,7 @@ export function CycleFields({ draft, change, way, onPick }: CycleFieldsProps): R
           subtitle={workload(pattern)}
           onPress={() => setBrowsing(true)}
         />
-        {tools && (
-          <GroupSection>
-            <TextField
-              label="Pattern as letters"
-              value={draft.typed ?? (firstWorked ? pattern : '')}
-              onChangeText={(text) => change(typePattern(text))}
-              onFocus={() => setInField(true)}
-              onBlur={() => setInField(false)}
-              error={justBegun ? null : typingError(draft)}
-              hint={letterKey(shifts)}
-              placeholder="Like DDNNOOOO"
-              autoFocus={way === 'type'}
-              autoCapitalize="characters"
-              autoComplete="off"
-              autoCorrect={false}
-              spellCheck={false}
-              enterKeyHint="done"
-            />
-          </GroupSection>
-        )}
+        {way === 'type' && letters}
         {tools && (
           <Stepper
             title="Cycle length"
@@ -111,6 +113,7 @@ export function CycleFields({ draft, change, way, onPick }: CycleFieldsProps): R
         markedAs={askedDate(draft, today) === today ? 'Today' : 'Start'}
         onPress={tools ? paint : undefined}
       />
+      {tools && way !== 'type' && <Group>{letters}</Group>}
       {!tools && (
         <Button
           label="Paint or type days"

@@ -48,7 +48,7 @@ export function CycleGrid({
     const label = `Day ${day}, ${shift ? shiftName(shift) : 'off'}`;
     const tile = (
       <View style={[styles.tile, shift && { backgroundColor: container }, day === marked && styles.marked]}>
-        <Text variant="small" weight="medium" allowFontScaling={false} style={{ color }}>
+        <Text variant="small" weight="medium" allowFontScaling={false} style={[styles.number, { color }]}>
           {(day === marked && markedAs) || day}
         </Text>
         <Text
@@ -101,5 +101,6 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.surfaceContainerLow,
   },
   marked: { borderColor: colors.primary },
+  number: { fontSize: 11 },
   letter: { lineHeight: 22 },
 }));
