@@ -18,7 +18,8 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
   experiments: { typedRoutes: true },
-  extra: { criticalAlerts },
+  // The router's site map sits outside our layout, so a link to it would be a way round a ring.
+  extra: { criticalAlerts, router: { sitemap: false } },
 
   ios: {
     bundleIdentifier: APP_ID,

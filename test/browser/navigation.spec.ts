@@ -37,6 +37,7 @@ for (const route of ['/ringing', '/mission']) {
       'a link': () => followLink(page, '/alarm-check'),
       'a link home': () => followLink(page, '/'),
       'a broken link': () => followLink(page, '/nowhere'),
+      'the site map': () => followLink(page, '/_sitemap'),
       'a link to the other screen': () => followLink(page, route === '/mission' ? '/ringing' : '/mission'),
       'a launch by link': () => page.goto('/alarm-check'),
       'a launch by a broken link': () => page.goto('/nowhere'),
