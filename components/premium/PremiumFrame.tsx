@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useRoom } from '@/components/premium/use-room';
+import { useRoom } from '@/components/premium/RoomProvider';
 import { SunriseScene } from '@/components/scene/SunriseScene';
 import { goBack } from '@/components/ui/go-back';
 import { IconButton } from '@/components/ui/IconButton';

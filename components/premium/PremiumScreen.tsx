@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Pitch } from '@/components/premium/Pitch';
 import { PremiumFrame } from '@/components/premium/PremiumFrame';
+import { RoomProvider } from '@/components/premium/RoomProvider';
 import { SmallPrint } from '@/components/premium/SmallPrint';
 import { Storefront } from '@/components/premium/Storefront';
 import { Button } from '@/components/ui/Button';
@@ -11,8 +12,10 @@ import { useEngine } from '@/hooks/engine-provider';
 
 export function PremiumScreen(): ReactElement {
   const { purchases } = useEngine();
-  if (purchases) return <Storefront purchases={purchases} />;
+  return <RoomProvider>{purchases ? <Storefront purchases={purchases} /> : <NoStore />}</RoomProvider>;
+}
 
+function NoStore(): ReactElement {
   return (
     <PremiumFrame
       footer={<Button variant="tonal" label="Go back" onPress={goBack} />}

@@ -172,12 +172,20 @@ test.describe('the offers', () => {
     await expect(page.getByRole('radio')).toHaveCount(3);
   });
 
-  test('fit a small phone with the button and its terms', async ({ page, phone }) => {
-    await page.setViewportSize({ width: 320, height: 568 });
+  test('stay in sight with the button and its terms at every size', async ({ page, phone }) => {
     await tryOverride(page, phone);
-    for (const id of ['offer-monthly', 'offer-annual', 'offer-lifetime', 'purchase'])
-      await expect(page.getByTestId(id)).toBeInViewport({ ratio: 1 });
-    await expect(page.getByText('until you cancel')).toBeInViewport({ ratio: 1 });
+    for (const [width, height] of [
+      [390, 844],
+      [320, 568],
+      [360, 740],
+      [375, 667],
+      [1280, 1100],
+    ]) {
+      await page.setViewportSize({ width, height });
+      for (const id of ['offer-monthly', 'offer-annual', 'offer-lifetime', 'purchase'])
+        await expect(page.getByTestId(id)).toBeInViewport({ ratio: 1 });
+      await expect(page.getByText('until you cancel')).toBeInViewport({ ratio: 1 });
+    }
   });
 
   test('link to Terms and Privacy, and keep the choice meanwhile', async ({ page, phone }) => {
