@@ -35,18 +35,16 @@ export function useRotaDraft(saved: RotaRule | undefined): RotaEditing {
 
   return useMemo(() => {
     const others = rulesOfKind(rules, 'rota').filter((other) => other.id !== draft.id);
-    const rota = rotaOf(draft, others, today);
+    const rota = rotaOf(draft);
     const swaps = carrySwaps(initial, draft);
     return {
       draft,
       change: (how) => setDraft(typeof how === 'function' ? how : (before) => ({ ...before, ...how })),
       rota,
-      dirty:
-        typingError(draft) !== null ||
-        JSON.stringify(rota) !== JSON.stringify(rotaOf(initial, others, today)),
+      dirty: typingError(draft) !== null || JSON.stringify(rota) !== JSON.stringify(rotaOf(initial)),
       save: together(swaps, saveRule(rota)),
       previous: others.find((other) => canHandOver(other, rota)),
       saveEndingPrevious: together(swaps, saveRotaEndingPrevious(rota)),
     };
-  }, [draft, initial, rules, today]);
+  }, [draft, initial, rules]);
 }

@@ -47,6 +47,8 @@ const RotaRuleSchema = v.object({
   kind: v.literal('rota'),
   time: v.optional(ruleFields.time, null),
   startDate: DateSchema,
+  /** The day of the cycle that `startDate` is, where that is not day 1. */
+  startDay: v.optional(wholeNumber({ min: 1, max: ROTA_DAYS.max }, 'The day of the cycle')),
   endDate: v.optional(v.nullable(DateSchema), null),
   pattern: v.pipe(
     v.string(),

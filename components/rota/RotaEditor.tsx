@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
-import { Footnote } from '@/components/day/Footnote';
 import { ruleEditorLink } from '@/components/editor/editor-links';
 import { EditorScreen } from '@/components/editor/EditorScreen';
 import { CycleFields, type Way } from '@/components/rota/CycleFields';
@@ -19,7 +18,6 @@ import { ruleName } from '@/domain/describe';
 import type { Edit, Refusal } from '@/domain/edits/edit';
 import { deleteRule } from '@/domain/edits/rules';
 import { anchorError, askedDate, pickPattern, typingError } from '@/domain/rota/draft';
-import { dayOneNote } from '@/domain/rota/first-day';
 import { handOverNote } from '@/domain/rota/wording';
 import { addDays } from '@/domain/time/dates';
 import { formatMonthDay } from '@/domain/time/format';
@@ -74,7 +72,6 @@ export function RotaEditor({ saved }: { saved?: RotaRule }): ReactElement {
 
   if (!way) return <FirstStep onPick={pick} onOwn={setWay} />;
 
-  const note = dayOneNote(draft, rota, today);
   return (
     <EditorScreen
       title={saved ? 'Shift rota' : 'New rota'}
@@ -97,7 +94,6 @@ export function RotaEditor({ saved }: { saved?: RotaRule }): ReactElement {
       <ShiftFields draft={draft} change={change} />
       <SectionLabel>Dates</SectionLabel>
       <DateFields draft={draft} change={change} asking={askingDay} onAsking={setAskingDay} />
-      {note && <Footnote>{note}</Footnote>}
       {previous && <Notice text={handOverNote(previous, rota, today)} />}
       <SectionLabel>Preview</SectionLabel>
       <MonthPreview preview={preview} from={askedDate(draft, today)} />

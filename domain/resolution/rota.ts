@@ -22,7 +22,7 @@ export function rotaLayer(rotaOn: RotaFinder): Layer {
   return ({ date, dayNumber }) => {
     const rule = rotaOn(date);
     if (!rule) return undefined;
-    const index = (dayNumber - dayNumberOf(rule.startDate)) % rule.pattern.length;
+    const index = (dayNumber - dayNumberOf(rule.startDate) + (rule.startDay ?? 1) - 1) % rule.pattern.length;
     const shift = shiftOf(rule, rule.pattern[index]);
     return [
       {

@@ -37,11 +37,11 @@ export function blankRota(blank: Rule, today: LocalDate): RotaRule {
   return { ...blank, ...cycle, kind: 'rota', weekdays: [], time: null, ringsOnHolidays: true };
 }
 
-export function draftOf(rota: RotaRule, today: LocalDate): RotaDraft {
+export function draftOf({ startDay = 1, ...rota }: RotaRule, today: LocalDate): RotaDraft {
   const draft = {
     ...rota,
     shifts: rota.shifts.map((shift) => ({ ...shift, savedAs: shift.code })),
-    anchor: { date: rota.startDate, day: 1, stated: false },
+    anchor: { date: rota.startDate, day: startDay, stated: startDay > 1 },
     typed: null,
     trimmed: '',
   };

@@ -1,16 +1,15 @@
-import type { LocalDate } from '@/types/fields';
 import type { RotaRule } from '@/types/rule';
 
 import type { Edit } from '../edits/edit';
 import { rotaFinder, shiftOf } from '../resolution/rota';
-import { type RotaDraft, shiftsInUse } from './draft';
-import { fromDayOne } from './first-day';
+import { cycleDayOn, type RotaDraft, shiftsInUse } from './draft';
 
 /** The record that a draft is saved as. */
-export function rotaOf(draft: RotaDraft, others: readonly RotaRule[], today: LocalDate): RotaRule {
+export function rotaOf(draft: RotaDraft): RotaRule {
   const { anchor, typed, trimmed, ...rota } = draft;
   const shifts = shiftsInUse(draft).map(({ savedAs, ...shift }) => shift);
-  return { ...rota, shifts, ...fromDayOne(draft, others, today) };
+  const startDay = cycleDayOn(draft, draft.startDate);
+  return { ...rota, shifts, ...(startDay > 1 && { startDay }) };
 }
 
 /** A swap follows its shift to a new letter, and keeps the last time of a shift that is removed. */

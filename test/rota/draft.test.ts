@@ -18,7 +18,7 @@ import { letterError, letterFor, putShift, removeShift } from '@/domain/rota/shi
 import { lapsedTitle } from '@/domain/rota/wording';
 import { datesFrom } from '@/domain/time/dates';
 
-import { inputFor, rotaRule, timesOn } from '../support/schedule';
+import { dayOf, inputFor, rotaRule, timesOn } from '../support/schedule';
 import { edited, newDraft, TODAY } from './support';
 
 const DDNN = pickPattern('DDNNOOOO', TODAY);
@@ -37,26 +37,29 @@ const timesFrom = (first: string, days: number, records: object) =>
     .join(' ');
 
 describe('the day of the cycle and the start date', () => {
-  test('reopening shows the pattern and the day that were entered', () => {
-    const reopened = edited(rotaOf(newDraft(DDNN, setCycleDay(TODAY, 3)), [], TODAY));
-    expect([reopened.pattern, askedDay(reopened, TODAY)]).toEqual(['DDNNOOOO', 3]);
+  test('reopening shows the pattern, the start date and the day that were entered', () => {
+    const reopened = edited(rotaOf(newDraft(DDNN, setCycleDay(TODAY, 3))));
+    expect(reopened).toMatchObject({ pattern: 'DDNNOOOO', startDate: TODAY });
+    expect(askedDay(reopened, TODAY)).toBe(3);
   });
 
   test('a rota that is opened and saved is unchanged', () => {
-    expect(rotaOf(edited(RUNNING), [], TODAY)).toEqual(RUNNING);
+    expect(rotaOf(edited(RUNNING))).toEqual(RUNNING);
   });
 
   test('joining on day 3 leaves the old rota every day up to yesterday', () => {
     const old = rotaRule('2027-03-02', 'NO');
-    const rota = rotaOf(newDraft(DDNN, setCycleDay(TODAY, 3)), [old], TODAY);
+    const rota = rotaOf(newDraft(DDNN, setCycleDay(TODAY, 3)));
     const saved = afterSaving(saveRotaEndingPrevious(rota), { rules: [old] });
     expect(timesFrom('2027-03-01', 9, saved)).toBe('OFF 17:30 17:00 17:00 OFF OFF OFF OFF 05:30');
   });
 
   test('joining on day 4 next week changes nothing before then', () => {
     const draft = newDraft(DDNN, setStartDate('2027-03-10'), setCycleDay('2027-03-10', 4));
-    const saved = { rules: [rotaOf(draft, [], TODAY)] };
+    const saved = { rules: [rotaOf(draft)] };
     expect(timesFrom('2027-03-07', 9, saved)).toBe('OFF OFF OFF 17:00 OFF OFF OFF OFF 05:30');
+    expect(saved.rules).toMatchObject([{ pattern: 'DDNNOOOO', startDate: '2027-03-10', startDay: 4 }]);
+    expect(dayOf('2027-03-10', saved).winner.source).toMatchObject({ cycleDay: 4 });
   });
 
   test('a start date is day 1, unless the user has said which day today is', () => {
@@ -124,7 +127,7 @@ describe('shifts', () => {
   function swapTimeAfter(...changes) {
     const draft = edited(RUNNING, ...changes);
     const overrides = [{ date: '2027-03-06', time: '16:00', shiftCode: 'N' }];
-    const edit = together(carrySwaps(RUNNING, draft), saveRule(rotaOf(draft, [], TODAY)));
+    const edit = together(carrySwaps(RUNNING, draft), saveRule(rotaOf(draft)));
     return timesOn('2027-03-06', afterSaving(edit, { rules: [RUNNING], overrides }));
   }
 

@@ -46,7 +46,7 @@ describe.each(['America/New_York', 'Europe/London', 'Australia/Lord_Howe'])(
     }));
 
     test.each(COMMON)('$name rings on its days and on no others', ({ pattern }) => {
-      const rota = rotaOf(newDraft(pickPattern(pattern, TODAY), setCycleDay(TODAY, 3)), [], TODAY);
+      const rota = rotaOf(newDraft(pickPattern(pattern, TODAY), setCycleDay(TODAY, 3)));
       const { schedule } = outlookFor({
         zone,
         rules: [rota, holidayRule(null), weekdayRule(EVERY_DAY, '09:00')],
@@ -69,7 +69,7 @@ describe.each(['America/New_York', 'Europe/London', 'Australia/Lord_Howe'])(
 );
 
 test('29 February 2028 is a day of the cycle like any other', () => {
-  const { schedule } = outlookFor({ rules: [rotaOf(newDraft(pickPattern('WOO', TODAY)), [], TODAY)] });
+  const { schedule } = outlookFor({ rules: [rotaOf(newDraft(pickPattern('WOO', TODAY)))] });
   const around = [
     '2028-02-26',
     '2028-02-27',
