@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { failureOf, inTime, type Offer, type StoreFailure } from '@/services/billing';
+import { failureOf, type Offer, type StoreFailure } from '@/services/billing';
+import { byDeadline } from '@/services/deadlines';
 import type { Purchases } from '@/services/purchases';
 
 import { useEngine, useEngineState } from './engine-provider';
@@ -15,7 +16,7 @@ export function useOffers(purchases: Purchases): OffersState {
   const foreground = useEngineState((state) => state.foreground);
 
   async function load(): Promise<Offer[]> {
-    const offers = await inTime(purchases.getOffers(), clock);
+    const offers = await byDeadline(clock, purchases.getOffers());
     if (offers.length === 0) throw new Error('The store returned no products.');
     return offers;
   }

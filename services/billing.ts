@@ -1,8 +1,6 @@
 import type { Offer } from '@/domain/premium/offers';
 import type { Entitlement, Product } from '@/types/entitlement';
 
-import type { Device } from './device';
-
 export type { Offer };
 
 export type StoreFailure = 'offline' | 'failed';
@@ -16,16 +14,6 @@ export class StoreOfflineError extends Error {}
 
 export function failureOf(error: unknown): StoreFailure {
   return error instanceof StoreOfflineError ? 'offline' : 'failed';
-}
-
-const PATIENCE_MS = 15_000;
-
-/** Rejects once the store has been silent for too long. Not for a call that waits on the user. */
-export function inTime<Answer>(call: Promise<Answer>, clock: Device['clock']): Promise<Answer> {
-  return new Promise((resolve, reject) => {
-    const cancel = clock.after(PATIENCE_MS, () => reject(new Error('The store did not answer.')));
-    void call.then(resolve, reject).finally(cancel);
-  });
 }
 
 /**
