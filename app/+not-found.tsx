@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { MissingScreen } from '@/components/MissingScreen';
+import { MissingScreen } from '@/components/navigation/MissingScreen';
 
 export default function NotFoundRoute(): ReactElement {
   return (

@@ -1,7 +1,7 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 
-import { AppNavigator } from '@/components/AppNavigator';
+import { AppNavigator } from '@/components/navigation/AppNavigator';
 import { UiRoot } from '@/components/ui/UiRoot';
 import { useEngineState } from '@/hooks/engine-provider';
 

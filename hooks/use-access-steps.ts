@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { type AccessStep, accessSteps, type StepTopic } from '@/domain/access-steps';
+import { type AccessStep, accessSteps, type StepTopic } from '@/domain/access/access-steps';
 
 import { useEngine, useEngineState } from './engine-provider';
 import { useAlarmChecks } from './use-alarm-checks';

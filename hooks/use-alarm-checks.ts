@@ -1,4 +1,4 @@
-import { type AlarmCheck, alarmChecks, type CheckFix } from '@/domain/alarm-checks';
+import { type AlarmCheck, alarmChecks, type CheckFix } from '@/domain/access/alarm-checks';
 
 import { useEngine, useEngineState } from './engine-provider';
 import { useToday } from './use-app-state';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { blankRule } from '@/domain/rule-draft';
+import { blankRule } from '@/domain/rules/draft';
 import type { SimpleRule } from '@/types/rule';
 
 import { useEngine } from './engine-provider';

@@ -3,7 +3,7 @@ import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { clamp, Easing, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { swipeTurn } from '@/domain/swipe-turn';
+import { swipeTurn } from '@/domain/calendar/swipe-turn';
 
 /** How far a finger moves before it is a swipe or a scroll, and no longer a tap. */
 const SLOP = 16;

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { addSample, movementProgress, NO_MOVEMENT } from '@/domain/serious/motion';
-import { reportStuckAt } from '@/domain/stuck-pedometer';
+import { reportStuckAt } from '@/domain/waking/stuck-pedometer';
 
 import { useEngine } from './engine-provider';
 

@@ -10,7 +10,7 @@ import {
   type SimpleKind,
   weekdayAlone,
   weekdayHolder,
-} from '@/domain/rule-draft';
+} from '@/domain/rules/draft';
 import type { SimpleRule, Snooze } from '@/types/rule';
 
 import { useEngineState } from './engine-provider';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { listEntries, type RuleList } from '@/domain/rule-list';
+import { listEntries, type RuleList } from '@/domain/rules/list';
 
 import { useEngineState } from './engine-provider';
 import { useToday } from './use-app-state';

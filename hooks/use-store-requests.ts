@@ -13,7 +13,7 @@ import {
   type StoreRequest,
   thanksMessage,
 } from '@/domain/premium/store-messages';
-import { wakingOf } from '@/domain/waking';
+import { wakingOf } from '@/domain/waking/stage';
 import type { EngineState } from '@/services/engine-state';
 import type { Purchases } from '@/services/purchases';
 import type { Entitlement, Product } from '@/types/entitlement';

@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { MINUTE } from '@/domain/time/dates';
-import { type Waking, wakingOf } from '@/domain/waking';
+import { type Waking, wakingOf } from '@/domain/waking/stage';
 import type { EngineState } from '@/services/engine-state';
 
 import { useEngine, useEngineState } from './engine-provider';

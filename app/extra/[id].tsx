@@ -1,1 +1,1 @@
-export { ExtraScreen as default } from '@/components/day/ExtraScreen';
+export { ExtraScreen as default } from '@/components/extra/ExtraScreen';

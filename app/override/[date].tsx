@@ -1,1 +1,1 @@
-export { OverrideScreen as default } from '@/components/day/OverrideScreen';
+export { OverrideScreen as default } from '@/components/override/OverrideScreen';

@@ -1,1 +1,1 @@
-export { RegionScreen as default } from '@/components/settings/RegionScreen';
+export { RegionScreen as default } from '@/components/region/RegionScreen';

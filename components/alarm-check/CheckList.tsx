@@ -15,7 +15,7 @@ import { type Glyph, Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SPACE } from '@/constants/scales';
-import type { AlarmCheck, CheckTopic } from '@/domain/alarm-checks';
+import type { AlarmCheck, CheckTopic } from '@/domain/access/alarm-checks';
 import { useCheckFix } from '@/hooks/use-alarm-checks';
 import { useLargeText } from '@/hooks/use-large-text';
 

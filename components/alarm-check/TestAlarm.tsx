@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { useAnnouncement } from '@/components/ui/use-announcement';
 import { startTestAlarm, stopRing } from '@/domain/rings/actions';
 import { TEST_SOURCE } from '@/domain/rings/ids';
 import { countOf } from '@/domain/time/format';
 import { useEngine, useEngineState } from '@/hooks/engine-provider';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useSecondsUntil } from '@/hooks/use-seconds-until';
 import type { Ring } from '@/types/ring';
 

@@ -8,12 +8,12 @@ import { Pup } from '@/components/art/Pup';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TINTS } from '@/components/ui/tints';
-import { useAnnouncement } from '@/components/ui/use-announcement';
 import { RADIUS, SPACE } from '@/constants/scales';
-import type { AlarmCheck } from '@/domain/alarm-checks';
+import type { AlarmCheck } from '@/domain/access/alarm-checks';
 import { countOf, formatRelativeDate, formatTime } from '@/domain/time/format';
 import { useEngineState } from '@/hooks/engine-provider';
 import { useTheme } from '@/hooks/theme-provider';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLargeText } from '@/hooks/use-large-text';
 
 const VERDICTS = {

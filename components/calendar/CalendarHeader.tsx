@@ -4,10 +4,10 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsNarrow } from '@/components/calendar/use-is-narrow';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/scales';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 
 export function CalendarHeader(): ReactElement {
   const narrow = useIsNarrow();

@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Paw } from '@/components/art/Paw';
-import { ShiftMark } from '@/components/calendar/ShiftMark';
+import { ShiftMark } from '@/components/month/ShiftMark';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/scales';
-import { rareMarksIn } from '@/domain/day-summary';
-import { shiftColorName } from '@/domain/shift-color';
+import { rareMarksIn } from '@/domain/calendar/day-summary';
+import { shiftColorName } from '@/domain/rota/shift-color';
 import { makeStyles } from '@/hooks/theme-provider';
 import { useIsPremium, useOutlook } from '@/hooks/use-app-state';
 import type { LocalMonth } from '@/types/fields';

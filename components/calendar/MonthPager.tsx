@@ -4,11 +4,11 @@ import { Platform, StyleSheet, useWindowDimensions, View, type ViewStyle } from 
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
-import { CELL_TEXT_SCALE } from '@/components/calendar/cell-look';
-import { MonthGrid } from '@/components/calendar/MonthGrid';
-import { WeekdayNames } from '@/components/calendar/WeekdayNames';
+import { CELL_TEXT_SCALE } from '@/components/month/cell-look';
+import { MonthGrid } from '@/components/month/MonthGrid';
+import { WeekdayNames } from '@/components/month/WeekdayNames';
 import { SPACE, TOUCH_TARGET } from '@/constants/scales';
-import { monthOnPage, weeksOf } from '@/domain/month-layout';
+import { monthOnPage, weeksOf } from '@/domain/calendar/month-layout';
 import { useLocale, useOutlook } from '@/hooks/use-app-state';
 import type { Pager } from '@/hooks/use-pager';
 import type { LocalDate } from '@/types/fields';

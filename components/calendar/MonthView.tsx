@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { HolidayNotice } from '@/components/calendar/HolidayNotice';
 import { Legend } from '@/components/calendar/Legend';
-import { MonthHeader } from '@/components/calendar/MonthHeader';
 import { MonthPager } from '@/components/calendar/MonthPager';
-import { useIsNarrow } from '@/components/calendar/use-is-narrow';
-import { useMonthPager } from '@/components/calendar/use-month-pager';
+import { MonthHeader } from '@/components/month/MonthHeader';
 import { SPACE } from '@/constants/scales';
-import { monthOnPage, pageOf } from '@/domain/month-layout';
+import { monthOnPage, pageOf } from '@/domain/calendar/month-layout';
 import { yearOf } from '@/domain/time/dates';
 import { useToday } from '@/hooks/use-app-state';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
+import { useMonthPager } from '@/hooks/use-month-pager';
 
 /** Everything that changes with the month on show. */
 export function MonthView(): ReactElement {

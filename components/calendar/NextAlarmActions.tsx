@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/scales';
-import type { ComingUp } from '@/domain/coming-up';
+import type { ComingUp } from '@/domain/calendar/coming-up';
 import { joinWithAnd } from '@/domain/lists';
 import { skipAlarm, stopRing, undoSkip } from '@/domain/rings/actions';
 import { occurrenceId } from '@/domain/rings/ids';

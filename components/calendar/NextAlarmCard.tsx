@@ -8,7 +8,7 @@ import { SeriousBadge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
 import { TimeText } from '@/components/ui/TimeText';
 import { SPACE } from '@/constants/scales';
-import { comingUp, type Countdown } from '@/domain/coming-up';
+import { comingUp, type Countdown } from '@/domain/calendar/coming-up';
 import { useEngineState } from '@/hooks/engine-provider';
 
 const RESTING = {

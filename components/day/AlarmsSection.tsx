@@ -1,10 +1,10 @@
 import { type ReactElement, useMemo } from 'react';
 
 import { AlarmCard } from '@/components/day/AlarmCard';
-import { Footnote } from '@/components/day/Footnote';
 import { OffCard } from '@/components/day/OffCard';
 import { RingCard } from '@/components/day/RingCard';
 import { ShortList } from '@/components/day/ShortList';
+import { Footnote } from '@/components/ui/Footnote';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { dayEntries } from '@/domain/day/entries';
 import { silencedExtrasNote } from '@/domain/day/explain';

@@ -4,9 +4,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { type ReactElement, useState } from 'react';
 
-import { overrideLink } from '@/components/day/day-link';
-import { RemovalDialog } from '@/components/day/RemovalDialog';
-import { overrideRemoval } from '@/components/day/removals';
+import { RemovalDialog } from '@/components/editor/RemovalDialog';
+import { overrideRemoval } from '@/components/editor/removals';
+import { overrideLink } from '@/components/navigation/links';
 import { PremiumBadge } from '@/components/ui/Badge';
 import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';

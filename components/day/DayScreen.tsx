@@ -3,11 +3,11 @@ import { type ReactElement, useDeferredValue } from 'react';
 
 import { AlarmsSection } from '@/components/day/AlarmsSection';
 import { DayActions } from '@/components/day/DayActions';
-import { Footnote } from '@/components/day/Footnote';
 import { HolidayCard } from '@/components/day/HolidayCard';
 import { LapsedSection } from '@/components/day/LapsedSection';
-import { MissingDate } from '@/components/day/MissingDate';
 import { SeriousSection } from '@/components/day/SeriousSection';
+import { MissingDate } from '@/components/navigation/MissingDate';
+import { Footnote } from '@/components/ui/Footnote';
 import { Screen } from '@/components/ui/Screen';
 import { dayTitle } from '@/domain/day/explain';
 import { isCalendarDate } from '@/domain/time/dates';

@@ -1,11 +1,11 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { RemovalDialog } from '@/components/day/RemovalDialog';
-import { extraRemoval, overrideRemoval, type Removal } from '@/components/day/removals';
 import { ShortList } from '@/components/day/ShortList';
 import { TimeCard } from '@/components/day/TimeCard';
 import { sourceEditorLink } from '@/components/editor/editor-links';
+import { RemovalDialog } from '@/components/editor/RemovalDialog';
+import { extraRemoval, overrideRemoval, type Removal } from '@/components/editor/removals';
 import { IconButton } from '@/components/ui/IconButton';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { lapsedEntries, type LapsedEntry } from '@/domain/day/entries';

@@ -12,7 +12,7 @@ import { SHIFT_COLORS } from '@/constants/colors';
 import { SPACE } from '@/constants/scales';
 import { timeOrOff } from '@/domain/day/explain';
 import type { Source } from '@/domain/resolution/claim';
-import { shiftColorName } from '@/domain/shift-color';
+import { shiftColorName } from '@/domain/rota/shift-color';
 import { useTheme } from '@/hooks/theme-provider';
 import { useLocale } from '@/hooks/use-app-state';
 import type { LocalTime } from '@/types/fields';

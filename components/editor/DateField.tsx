@@ -2,10 +2,10 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { CELL_TEXT_SCALE } from '@/components/calendar/cell-look';
-import { MonthHeader } from '@/components/calendar/MonthHeader';
-import { MonthLayout } from '@/components/calendar/MonthLayout';
-import { WeekdayNames } from '@/components/calendar/WeekdayNames';
+import { CELL_TEXT_SCALE } from '@/components/month/cell-look';
+import { MonthHeader } from '@/components/month/MonthHeader';
+import { MonthLayout } from '@/components/month/MonthLayout';
+import { WeekdayNames } from '@/components/month/WeekdayNames';
 import { Button } from '@/components/ui/Button';
 import { circle } from '@/components/ui/layout';
 import { Row } from '@/components/ui/Row';

@@ -1,6 +1,6 @@
 import type { Href } from 'expo-router';
 
-import type { Entry } from '@/domain/rule-list';
+import type { Entry } from '@/domain/rules/list';
 import type { Rule } from '@/types/rule';
 
 export function ruleEditorLink({ kind, id }: Rule): Href {

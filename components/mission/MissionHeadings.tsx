@@ -5,10 +5,10 @@ import Animated from 'react-native-reanimated';
 import { OverScene } from '@/components/mission/OverScene';
 import { FADE_IN } from '@/components/ui/motion';
 import { Text } from '@/components/ui/Text';
-import { useAnnouncement } from '@/components/ui/use-announcement';
 import { SPACE } from '@/constants/scales';
-import { encouragement, missionSummary } from '@/domain/mission-words';
+import { encouragement, missionSummary } from '@/domain/waking/wording';
 import { useEngine, useEngineState } from '@/hooks/engine-provider';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import type { SeriousRing } from '@/types/ring';
 
 export function StepCount({ ring }: { ring: SeriousRing }): ReactElement {

@@ -10,7 +10,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Group } from '@/components/ui/Group';
 import type { Glyph } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
-import type { AccessStep, StepTopic } from '@/domain/access-steps';
+import type { AccessStep, StepTopic } from '@/domain/access/access-steps';
 
 const ICONS: Record<StepTopic, Glyph> = {
   notifications: Bell,

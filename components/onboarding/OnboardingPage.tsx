@@ -4,8 +4,8 @@ import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reani
 
 import { CONTENT_COLUMN } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
-import { useOverlayFocus } from '@/components/ui/use-overlay-focus';
 import { SPACE } from '@/constants/scales';
+import { useOverlayFocus } from '@/hooks/use-overlay-focus';
 import type { Pager } from '@/hooks/use-pager';
 
 interface OnboardingPageProps {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Footnote } from '@/components/day/Footnote';
-import { HolidayPreview } from '@/components/settings/HolidayPreview';
-import { RegionRow } from '@/components/settings/RegionRow';
+import { HolidayPreview } from '@/components/region/HolidayPreview';
+import { RegionRow } from '@/components/region/RegionRow';
+import { Footnote } from '@/components/ui/Footnote';
 import { Group } from '@/components/ui/Group';
 import { findRegion, subdivisionsOf } from '@/services/regions';
 

@@ -7,16 +7,17 @@ import { PlanSummary } from '@/components/premium/PlanSummary';
 import { PremiumFrame } from '@/components/premium/PremiumFrame';
 import { useRoom } from '@/components/premium/RoomProvider';
 import { SmallPrint } from '@/components/premium/SmallPrint';
-import { useLeaveWhenUnlocked } from '@/components/premium/use-leave-when-unlocked';
-import { useScrollCues } from '@/components/premium/use-scroll-cues';
 import { Button } from '@/components/ui/Button';
+import { goBack } from '@/components/ui/go-back';
 import { Notice } from '@/components/ui/Notice';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { benefitsFor } from '@/domain/premium/benefits';
 import { chosenOffer, productsFor, purchaseLabel, purchaseTerms } from '@/domain/premium/offers';
 import { useEngineState } from '@/hooks/engine-provider';
+import { useLeaveWhenUnlocked } from '@/hooks/use-leave-when-unlocked';
 import { useOffers } from '@/hooks/use-offers';
+import { useScrollCues } from '@/hooks/use-scroll-cues';
 import { useStanding } from '@/hooks/use-standing';
 import { useStoreRequests } from '@/hooks/use-store-requests';
 import type { Purchases } from '@/services/purchases';
@@ -28,7 +29,7 @@ export function Storefront({ purchases }: { purchases: Purchases }): ReactElemen
   const { roomy } = useRoom();
   const current = useEngineState((state) => state.entitlement);
   // A buyer's screen slides away as it was, without a flash of the owner's.
-  const leaving = useLeaveWhenUnlocked(requests);
+  const leaving = useLeaveWhenUnlocked(requests, goBack);
   const entitlement = leaving ?? current;
   const standing = useStanding(entitlement);
   const [choice, setChoice] = useState(requests.buying);

@@ -3,10 +3,10 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '@/components/ui/Screen';
-import { useCloseRequest } from '@/components/ui/use-close-request';
 import type { Scheme } from '@/constants/colors';
 import { SPACE } from '@/constants/scales';
 import { ThemeProvider } from '@/hooks/theme-provider';
+import { useCloseRequest } from '@/hooks/use-close-request';
 
 const TALL_PHONE = 720;
 /** From the top edge of a tall phone to the heading. */

@@ -2,10 +2,10 @@ import Paintbrush from 'lucide-react-native/icons/paintbrush';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useShiftColors } from '@/components/rota/use-shift-colors';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/scales';
+import { useShiftColors } from '@/hooks/use-shift-colors';
 import { OFF_CODE, type Shift } from '@/types/rule';
 
 interface BrushesProps {

@@ -2,11 +2,11 @@ import Paintbrush from 'lucide-react-native/icons/paintbrush';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { type ReactElement, useState } from 'react';
 
-import { Footnote } from '@/components/day/Footnote';
 import { Brushes } from '@/components/rota/Brushes';
 import { CycleGrid } from '@/components/rota/CycleGrid';
 import { PatternGallery } from '@/components/rota/PatternGallery';
 import { Button } from '@/components/ui/Button';
+import { Footnote } from '@/components/ui/Footnote';
 import { Group, GroupSection } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { CELL_TEXT_SCALE } from '@/components/calendar/cell-look';
-import { useIsNarrow } from '@/components/calendar/use-is-narrow';
-import { useShiftColors } from '@/components/rota/use-shift-colors';
+import { CELL_TEXT_SCALE } from '@/components/month/cell-look';
 import { ROW_OF_SEVEN } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/scales';
 import { shiftName } from '@/domain/describe';
 import { makeStyles } from '@/hooks/theme-provider';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
+import { useShiftColors } from '@/hooks/use-shift-colors';
 import type { Shift } from '@/types/rule';
 
 interface CycleGridProps {

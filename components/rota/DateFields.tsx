@@ -3,9 +3,9 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactElement, useState } from 'react';
 
-import { Footnote } from '@/components/day/Footnote';
 import { DateField, DatePicker } from '@/components/editor/DateField';
 import { CycleGrid } from '@/components/rota/CycleGrid';
+import { Footnote } from '@/components/ui/Footnote';
 import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';

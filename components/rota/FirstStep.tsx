@@ -3,10 +3,10 @@ import Paintbrush from 'lucide-react-native/icons/paintbrush';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Footnote } from '@/components/day/Footnote';
 import type { Way } from '@/components/rota/CycleFields';
 import { PatternGallery } from '@/components/rota/PatternGallery';
 import { Button } from '@/components/ui/Button';
+import { Footnote } from '@/components/ui/Footnote';
 import { Screen } from '@/components/ui/Screen';
 import { SPACE } from '@/constants/scales';
 

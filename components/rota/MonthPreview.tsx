@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MonthGrid } from '@/components/calendar/MonthGrid';
-import { MonthHeader } from '@/components/calendar/MonthHeader';
-import { WeekdayNames } from '@/components/calendar/WeekdayNames';
+import { MonthGrid } from '@/components/month/MonthGrid';
+import { MonthHeader } from '@/components/month/MonthHeader';
+import { WeekdayNames } from '@/components/month/WeekdayNames';
 import { Notice } from '@/components/ui/Notice';
 import { monthOf } from '@/domain/time/dates';
 import type { Preview } from '@/hooks/use-preview';

@@ -1,7 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useShiftColors } from '@/components/rota/use-shift-colors';
 import { Group, GroupSection } from '@/components/ui/Group';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
@@ -9,6 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { PATTERN_GROUPS, USUAL_SHIFTS } from '@/constants/rota-patterns';
 import { RADIUS, SPACE } from '@/constants/scales';
 import { spokenCycle } from '@/domain/rota/wording';
+import { useShiftColors } from '@/hooks/use-shift-colors';
 
 export function PatternGallery({ onPick }: { onPick: (pattern: string) => void }): ReactElement {
   return (

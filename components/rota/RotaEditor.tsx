@@ -3,15 +3,16 @@ import { type ReactElement, useState } from 'react';
 
 import { ruleEditorLink } from '@/components/editor/editor-links';
 import { EditorScreen } from '@/components/editor/EditorScreen';
+import { LapsedScreen } from '@/components/editor/LapsedScreen';
 import { CycleFields, type Way } from '@/components/rota/CycleFields';
 import { DateFields } from '@/components/rota/DateFields';
 import { FirstStep } from '@/components/rota/FirstStep';
 import { LapsedRota } from '@/components/rota/LapsedRota';
-import { LapsedScreen } from '@/components/rota/LapsedScreen';
 import { MonthPreview } from '@/components/rota/MonthPreview';
 import { RotaOptions } from '@/components/rota/RotaOptions';
 import { ShiftFields } from '@/components/rota/ShiftFields';
 import { Button } from '@/components/ui/Button';
+import { Footnote } from '@/components/ui/Footnote';
 import { Notice } from '@/components/ui/Notice';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { ruleName } from '@/domain/describe';

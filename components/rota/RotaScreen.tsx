@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { LinkedRecord } from '@/components/rota/LinkedRecord';
+import { LinkedRecord } from '@/components/editor/LinkedRecord';
 import { RotaEditor } from '@/components/rota/RotaEditor';
 import { rulesOfKind } from '@/domain/resolution/rules-of-kind';
 

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useShiftColors } from '@/components/rota/use-shift-colors';
 import { SeriousBadge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { circle } from '@/components/ui/layout';
@@ -10,6 +9,7 @@ import { SPACE } from '@/constants/scales';
 import { shiftName } from '@/domain/describe';
 import { formatTime } from '@/domain/time/format';
 import { useLocale } from '@/hooks/use-app-state';
+import { useShiftColors } from '@/hooks/use-shift-colors';
 import type { Shift } from '@/types/rule';
 
 export function ShiftCard({ shift, onPress }: { shift: Shift; onPress?: () => void }): ReactElement {

@@ -17,8 +17,8 @@ import { TimePicker } from '@/components/ui/TimePicker';
 import { SPACE } from '@/constants/scales';
 import type { DraftShift } from '@/domain/rota/draft';
 import { plainLetters } from '@/domain/rota/parse-pattern';
+import { shiftColorName } from '@/domain/rota/shift-color';
 import { letterError, letterFor, nameError } from '@/domain/rota/shifts';
-import { shiftColorName } from '@/domain/shift-color';
 import { useAppSettings, useLocale } from '@/hooks/use-app-state';
 import type { Shift } from '@/types/rule';
 

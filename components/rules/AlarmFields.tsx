@@ -4,7 +4,7 @@ import { AlarmTimeField } from '@/components/editor/AlarmTimeField';
 import { SnoozeRow } from '@/components/editor/SnoozeRow';
 import { SeriousSwitch } from '@/components/serious/SeriousSwitch';
 import { Group } from '@/components/ui/Group';
-import type { Reach } from '@/domain/rule-reach';
+import type { Reach } from '@/domain/rules/reach';
 import { monthlyCharge, trialsLeft } from '@/domain/serious/ledger';
 import { monthOf } from '@/domain/time/dates';
 import { countOf } from '@/domain/time/format';

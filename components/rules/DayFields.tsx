@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Footnote } from '@/components/day/Footnote';
 import { Chip } from '@/components/ui/Chip';
+import { Footnote } from '@/components/ui/Footnote';
 import { WeekdayPicker } from '@/components/ui/WeekdayPicker';
 import { SPACE, TOUCH_TARGET } from '@/constants/scales';
 import { describeWeekdays, weekName } from '@/domain/describe';

@@ -12,8 +12,8 @@ import { WeekdayDiscs } from '@/components/ui/WeekdayDiscs';
 import { SPACE } from '@/constants/scales';
 import { ruleName } from '@/domain/describe';
 import { setRuleEnabled } from '@/domain/edits/rules';
-import { deleteEntries, type Entry, entryKey, standingOf } from '@/domain/rule-list';
-import { summarize } from '@/domain/rule-summary';
+import { deleteEntries, type Entry, entryKey, standingOf } from '@/domain/rules/list';
+import { summarize } from '@/domain/rules/summary';
 import { formatShortDate } from '@/domain/time/format';
 import { useEngineState } from '@/hooks/engine-provider';
 import { useTheme } from '@/hooks/theme-provider';
@@ -22,9 +22,9 @@ import { useSave } from '@/hooks/use-save';
 import { regionName } from '@/services/regions';
 import type { Rule } from '@/types/rule';
 
-import { DeleteButton } from './DeleteButton';
+import { DeleteButton } from '@/components/editor/DeleteButton';
 import { KINDS } from './kinds';
-import { useKindGate } from './use-kind-gate';
+import { useKindGate } from '@/hooks/use-kind-gate';
 
 function RuleSwitch({ rule }: { rule: Rule }): ReactElement {
   const save = useSave();

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import type { Entry, EntryKind } from '@/domain/rule-list';
+import type { Entry, EntryKind } from '@/domain/rules/list';
 
 import { EntryCard } from './EntryCard';
 import { KINDS } from './kinds';

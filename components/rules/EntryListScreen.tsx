@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { MissingScreen } from '@/components/MissingScreen';
+import { MissingScreen } from '@/components/navigation/MissingScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { goBack } from '@/components/ui/go-back';
 import { Screen } from '@/components/ui/Screen';
 import { SPACE } from '@/constants/scales';
-import { deleteEntries, ENTRY_KINDS, entryKey } from '@/domain/rule-list';
+import { deleteEntries, ENTRY_KINDS, entryKey } from '@/domain/rules/list';
 import { useRuleList } from '@/hooks/use-rule-list';
 
-import { DeleteButton } from './DeleteButton';
+import { DeleteButton } from '@/components/editor/DeleteButton';
 import { EntryCard } from './EntryCard';
 import { KINDS } from './kinds';
 

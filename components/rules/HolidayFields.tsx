@@ -3,13 +3,13 @@ import Globe from 'lucide-react-native/icons/globe';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
-import { Footnote } from '@/components/day/Footnote';
 import { CheckRow } from '@/components/ui/CheckRow';
+import { Footnote } from '@/components/ui/Footnote';
 import { Group } from '@/components/ui/Group';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { nextOfEachHoliday } from '@/domain/coming-holidays';
+import { nextOfEachHoliday } from '@/domain/calendar/coming-holidays';
 import { claimsOn } from '@/domain/day/entries';
 import { formatShortDate } from '@/domain/time/format';
 import { useEngineState } from '@/hooks/engine-provider';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { PremiumBadge } from '@/components/ui/Badge';
 import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
-import { type EntryKind, needsPremium } from '@/domain/rule-list';
+import { type EntryKind, needsPremium } from '@/domain/rules/list';
 import { useIsPremium } from '@/hooks/use-app-state';
 
 import { KINDS } from './kinds';

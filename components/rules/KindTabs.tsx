@@ -6,11 +6,11 @@ import { Button } from '@/components/ui/Button';
 import { Segmented } from '@/components/ui/Segmented';
 import { Sheet } from '@/components/ui/Sheet';
 import { SPACE } from '@/constants/scales';
-import type { SimpleKind } from '@/domain/rule-draft';
+import type { SimpleKind } from '@/domain/rules/draft';
 import { useIsPremium } from '@/hooks/use-app-state';
 
 import { KindRows } from './KindRows';
-import { useKindGate } from './use-kind-gate';
+import { useKindGate } from '@/hooks/use-kind-gate';
 import { useNewEntry } from './use-new-entry';
 
 interface KindTabsProps {

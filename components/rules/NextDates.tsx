@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 
-import { Footnote } from '@/components/day/Footnote';
 import { ruleEditorLink } from '@/components/editor/editor-links';
+import { Footnote } from '@/components/ui/Footnote';
 import { Notice } from '@/components/ui/Notice';
 import { sourcePhrase } from '@/domain/day/explain';
 import { ruleName } from '@/domain/describe';
-import { decidedDates, describeSample, nthWeekOverlap, type Reach } from '@/domain/rule-reach';
+import { decidedDates, describeSample, nthWeekOverlap, type Reach } from '@/domain/rules/reach';
 import { formatShortDate } from '@/domain/time/format';
 import { useToday } from '@/hooks/use-app-state';
 

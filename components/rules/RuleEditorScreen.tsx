@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import * as v from 'valibot';
 
-import { MissingScreen } from '@/components/MissingScreen';
+import { MissingScreen } from '@/components/navigation/MissingScreen';
 import { useEngine } from '@/hooks/engine-provider';
 import type { RuleSubject } from '@/hooks/use-rule-draft';
 import type { Rule } from '@/types/rule';

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Footnote } from '@/components/day/Footnote';
 import { Button } from '@/components/ui/Button';
+import { Footnote } from '@/components/ui/Footnote';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { ENTRY_KINDS, needsPremium } from '@/domain/rule-list';
+import { ENTRY_KINDS, needsPremium } from '@/domain/rules/list';
 import { useIsPremium, useOutlook, useToday } from '@/hooks/use-app-state';
 import { usePremiumGate } from '@/hooks/use-premium-gate';
 import { useRuleList } from '@/hooks/use-rule-list';

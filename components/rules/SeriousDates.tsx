@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { GroupSection } from '@/components/ui/Group';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { describeSample, type Reach, seriousCover } from '@/domain/rule-reach';
+import { describeSample, type Reach, seriousCover } from '@/domain/rules/reach';
 import { displacedDate } from '@/domain/serious/displaced';
 import { formatShortDate } from '@/domain/time/format';
 import { useEngine } from '@/hooks/engine-provider';

@@ -6,7 +6,7 @@ import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { describeWeekdays } from '@/domain/describe';
 import { saveRule } from '@/domain/edits/rules';
-import { type Starter, startersOnOffer } from '@/domain/rule-starters';
+import { type Starter, startersOnOffer } from '@/domain/rules/starters';
 import { formatTime } from '@/domain/time/format';
 import { useEngineState } from '@/hooks/engine-provider';
 import { useLocale, useToday } from '@/hooks/use-app-state';

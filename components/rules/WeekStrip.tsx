@@ -8,7 +8,7 @@ import { ROW_OF_SEVEN } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACE } from '@/constants/scales';
-import { weekdayHolder } from '@/domain/rule-draft';
+import { weekdayHolder } from '@/domain/rules/draft';
 import { weekOrder } from '@/domain/time/dates';
 import { formatCellTime, formatTime, shortWeekdayName, weekdayName } from '@/domain/time/format';
 import { useEngineState } from '@/hooks/engine-provider';

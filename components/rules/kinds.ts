@@ -8,7 +8,7 @@ import TreePalm from 'lucide-react-native/icons/tree-palm';
 
 import type { Glyph } from '@/components/ui/Icon';
 import type { ColorRole } from '@/constants/colors';
-import type { EntryKind } from '@/domain/rule-list';
+import type { EntryKind } from '@/domain/rules/list';
 
 interface KindLook {
   name: string;

@@ -3,11 +3,11 @@ import { type ReactNode, useState } from 'react';
 
 import { DatePicker } from '@/components/editor/DateField';
 import { Sheet } from '@/components/ui/Sheet';
-import type { EntryKind } from '@/domain/rule-list';
+import type { EntryKind } from '@/domain/rules/list';
 import { useToday } from '@/hooks/use-app-state';
 import type { LocalDate } from '@/types/fields';
 
-import { useKindGate } from './use-kind-gate';
+import { useKindGate } from '@/hooks/use-kind-gate';
 
 const EDITORS: Record<Exclude<EntryKind, 'override'>, Href> = {
   weekday: '/rule/new',

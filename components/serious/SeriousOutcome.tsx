@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { dayLink } from '@/components/day/day-link';
+import { HollowPaw } from '@/components/art/HollowPaw';
 import { sourceEditorLink } from '@/components/editor/editor-links';
-import { HollowPaw } from '@/components/serious/HollowPaw';
+import { dayLink } from '@/components/navigation/links';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { Outlook } from '@/domain/outlook';

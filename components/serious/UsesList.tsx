@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { HollowPaw } from '@/components/art/HollowPaw';
 import { Paw } from '@/components/art/Paw';
-import { dayLink } from '@/components/day/day-link';
-import { HollowPaw } from '@/components/serious/HollowPaw';
+import { dayLink } from '@/components/navigation/links';
 import { Group, GroupSection } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';

@@ -3,9 +3,9 @@ import Music from 'lucide-react-native/icons/music';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import type { ReactElement } from 'react';
 
-import { Footnote } from '@/components/day/Footnote';
 import { SnoozeRow } from '@/components/editor/SnoozeRow';
-import { RegionRow } from '@/components/settings/RegionRow';
+import { RegionRow } from '@/components/region/RegionRow';
+import { Footnote } from '@/components/ui/Footnote';
 import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
 import { SwitchRow } from '@/components/ui/SwitchRow';

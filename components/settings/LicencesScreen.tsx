@@ -2,9 +2,9 @@ import { openURL } from 'expo-linking';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { type ReactElement, useState } from 'react';
 
-import { Footnote } from '@/components/day/Footnote';
-import { LongGroup } from '@/components/settings/LongGroup';
 import { Button } from '@/components/ui/Button';
+import { Footnote } from '@/components/ui/Footnote';
+import { LongGroup } from '@/components/ui/LongGroup';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';

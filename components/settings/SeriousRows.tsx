@@ -2,7 +2,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactElement } from 'react';
 
-import { Footnote } from '@/components/day/Footnote';
+import { Footnote } from '@/components/ui/Footnote';
 import { Group } from '@/components/ui/Group';
 import { Stepper } from '@/components/ui/Stepper';
 import { REPEAT_MINUTES, STEP_GOAL } from '@/constants/limits';

@@ -10,8 +10,8 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Pup } from '@/components/art/Pup';
 import { Sun } from '@/components/art/Sun';
-import { Footnote } from '@/components/day/Footnote';
 import { Button } from '@/components/ui/Button';
+import { Footnote } from '@/components/ui/Footnote';
 import { Group } from '@/components/ui/Group';
 import type { Glyph } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';

@@ -6,9 +6,9 @@ import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACE } from '@/constants/scales';
-import { lengthOf, pickDate, type RangeChoice } from '@/domain/time-off';
 import { addDays } from '@/domain/time/dates';
 import { countOf, formatShortDate } from '@/domain/time/format';
+import { lengthOf, pickDate, type RangeChoice } from '@/domain/time-off/range';
 import { makeStyles } from '@/hooks/theme-provider';
 import { useToday } from '@/hooks/use-app-state';
 

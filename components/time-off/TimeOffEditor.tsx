@@ -2,15 +2,15 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
 import { EditorScreen } from '@/components/editor/EditorScreen';
-import { LapsedScreen } from '@/components/rota/LapsedScreen';
+import { LapsedScreen } from '@/components/editor/LapsedScreen';
 import { FirstMorningBack } from '@/components/time-off/FirstMorningBack';
 import { LapsedTimeOff } from '@/components/time-off/LapsedTimeOff';
 import { RangeField } from '@/components/time-off/RangeField';
 import { StillRinging } from '@/components/time-off/StillRinging';
 import { TextField } from '@/components/ui/TextField';
 import { deleteTimeOff, saveTimeOff } from '@/domain/edits/exceptions';
-import { labelError } from '@/domain/label-error';
-import { firstMorningBack, type RangeChoice } from '@/domain/time-off';
+import { labelError } from '@/domain/edits/label-error';
+import { firstMorningBack, type RangeChoice } from '@/domain/time-off/range';
 import { useEngine } from '@/hooks/engine-provider';
 import { useIsPremium, useToday } from '@/hooks/use-app-state';
 import { usePreview } from '@/hooks/use-preview';

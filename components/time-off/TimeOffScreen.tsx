@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { LinkedRecord } from '@/components/rota/LinkedRecord';
+import { LinkedRecord } from '@/components/editor/LinkedRecord';
 import { TimeOffEditor } from '@/components/time-off/TimeOffEditor';
 
 export function TimeOffScreen(): ReactElement {

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useAnnouncement } from '@/components/ui/use-announcement';
 import { SPACE } from '@/constants/scales';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 /** What is wrong with the input beside it. Draws nothing without a message. */
 export function FieldError({ message, id }: { message?: string | null; id?: string }): ReactElement | null {

@@ -11,10 +11,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { TINTS } from '@/components/ui/tints';
 import { Touchable } from '@/components/ui/Touchable';
-import { useAnnouncement } from '@/components/ui/use-announcement';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/scales';
 import { useTheme } from '@/hooks/theme-provider';
 import type { Action } from '@/hooks/toast-provider';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 const KINDS = {
   info: { ...TINTS.primary, icon: Info },

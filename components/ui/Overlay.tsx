@@ -7,9 +7,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FADE_IN, useRise } from '@/components/ui/motion';
 import { Portal } from '@/components/ui/OverlayHost';
 import { Text } from '@/components/ui/Text';
-import { useOverlayFocus } from '@/components/ui/use-overlay-focus';
 import { SPACE } from '@/constants/scales';
 import { makeStyles, ThemeProvider, useTheme } from '@/hooks/theme-provider';
+import { useOverlayFocus } from '@/hooks/use-overlay-focus';
 
 export interface OverlayProps {
   visible: boolean;

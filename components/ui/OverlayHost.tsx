@@ -12,7 +12,7 @@ import {
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { ToastHost } from '@/components/ui/ToastHost';
-import { useCloseRequest } from '@/components/ui/use-close-request';
+import { useCloseRequest } from '@/hooks/use-close-request';
 
 interface Overlay {
   id: string;

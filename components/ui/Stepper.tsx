@@ -7,9 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { ROW, RowContent, type RowContentProps } from '@/components/ui/RowContent';
 import { Text } from '@/components/ui/Text';
-import { useAnnouncement } from '@/components/ui/use-announcement';
 import { SPACE, TOUCH_TARGET } from '@/constants/scales';
 import { useTheme } from '@/hooks/theme-provider';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 interface StepperProps extends Pick<RowContentProps, 'title' | 'subtitle' | 'icon' | 'tint'> {
   value: number;

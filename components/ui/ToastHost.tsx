@@ -8,10 +8,10 @@ import { CONTENT_COLUMN } from '@/components/ui/layout';
 import { useRise } from '@/components/ui/motion';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useAnnouncement } from '@/components/ui/use-announcement';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/scales';
 import { makeStyles } from '@/hooks/theme-provider';
 import { useToast } from '@/hooks/toast-provider';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 const SHOWN_MS = { plain: 4000, withAction: 10_000, perCharacter: 70 };
 

@@ -2,9 +2,9 @@ import { SHIFT_COLORS, type ShiftColorName } from '@/constants/colors';
 import { FIRST_TIME } from '@/constants/limits';
 import { OFF_CODE, type Shift } from '@/types/rule';
 
-import { labelError } from '../label-error';
-import { shiftColorName } from '../shift-color';
+import { labelError } from '@/domain/edits/label-error';
 import { type DraftChange, type DraftShift, typePattern, typingError } from './draft';
+import { shiftColorName } from './shift-color';
 
 export const SHIFT_COLOR_NAMES = Object.keys(SHIFT_COLORS) as ShiftColorName[];
 export const SHIFT_LETTERS = [...'ABCDEFGHIJKLMNPQRSTUVWXYZ'];

@@ -1,8 +1,8 @@
-import { formatCountdown, missionSummary } from '@/domain/mission-words';
 import { changeMission, withNewMission } from '@/domain/rings/mission';
 import { asRegular, ended, newRing } from '@/domain/rings/ring';
 import { createZone } from '@/domain/time/zone';
-import { wakingOf } from '@/domain/waking';
+import { wakingOf } from '@/domain/waking/stage';
+import { formatCountdown, missionSummary } from '@/domain/waking/wording';
 import type { Ring, SeriousRing } from '@/types/ring';
 import type { Settings } from '@/types/settings';
 
