@@ -25,6 +25,8 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    // Locking the phone must not silence a ring. expo-audio's own option would also add a service on Android.
+    infoPlist: { UIBackgroundModes: ['audio'] },
     entitlements: {
       'com.apple.developer.usernotifications.time-sensitive': true,
       ...(criticalAlerts && { 'com.apple.developer.usernotifications.critical-alerts': true }),

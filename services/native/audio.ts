@@ -4,10 +4,12 @@ import { Platform, Vibration } from 'react-native';
 
 import { PREVIEW_MS, RISE_MS, VIBRATION } from '@/constants/ring-style';
 import type { SoundId } from '@/constants/sounds';
+import { succeeds } from '@/services/attempt';
 import type { Speaker, Unsubscribe } from '@/services/device';
 
 const FIRST_VOLUME = 0.25;
 const RISE_STEPS = 30;
+const RESUME_MS = 1_000;
 
 interface Playback {
   started: Promise<void>;
@@ -20,13 +22,20 @@ function sourceOf(soundId: SoundId): string {
   return Platform.OS === 'ios' ? Paths.join(Paths.bundle, `${soundId}.wav`) : soundId;
 }
 
+/** iOS lets a sound that began on screen go on, and refuses to begin one off screen. Android would need a service. */
+const outlastsScreen = (): boolean => Platform.OS === 'ios';
+
 /** `setUp` runs just before the sound starts, and returns what undoes it. */
 function play(soundId: SoundId, setUp: (player: AudioPlayer) => Unsubscribe): Playback {
   let stopped = false;
   let tearDown: Unsubscribe | undefined;
 
   async function start(): Promise<void> {
-    await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' });
+    await setAudioModeAsync({
+      playsInSilentMode: true,
+      shouldPlayInBackground: outlastsScreen(),
+      interruptionMode: 'doNotMix',
+    });
     if (stopped) return;
     const player = createAudioPlayer(sourceOf(soundId));
     const undo = setUp(player);
@@ -57,10 +66,12 @@ function loopRising(player: AudioPlayer): Unsubscribe {
     player.volume = FIRST_VOLUME + ((1 - FIRST_VOLUME) * step) / RISE_STEPS;
     if (step === RISE_STEPS) clearInterval(rise);
   }, RISE_MS / RISE_STEPS);
-  return () => clearInterval(rise);
+  // The library pauses for a call, Siri or unplugged headphones, and may never resume. Playing throws during a call.
+  const resume = setInterval(() => succeeds(async () => player.playing || player.play()), RESUME_MS);
+  return () => [rise, resume].forEach(clearInterval);
 }
 
-/** Plays at media volume while the app is open, also on a muted phone. */
+/** Plays at media volume, also on a muted phone. */
 export function createAudioSpeaker(): Speaker {
   let ringing: Playback | undefined;
   let previewing: Playback | undefined;
@@ -71,7 +82,7 @@ export function createAudioSpeaker(): Speaker {
   }
 
   return {
-    worksInBackground: false,
+    worksInBackground: outlastsScreen(),
     async ring({ soundId, vibrate }) {
       previewing?.stop();
       stopRing();

@@ -58,6 +58,32 @@ test('silence ends the sound, the vibration and the rise, and frees the player o
   expect(players[0].release).toHaveBeenCalledTimes(1);
 });
 
+test.each([
+  ['ios', true],
+  ['android', false],
+])('on %s a ring goes on once the phone is locked: %s', async (platform, goesOn) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+  speaker = createAudioSpeaker();
+  await speaker.ring(BUGLE);
+  expect(speaker.worksInBackground).toBe(goesOn);
+  expect(setAudioModeAsync.mock.lastCall[0].shouldPlayInBackground).toBe(goesOn);
+});
+
+test('a ring that a call has paused sounds again as soon as the phone allows', async () => {
+  await speaker.ring(BUGLE);
+  const [player] = players;
+  player.pause();
+  const call = jest.spyOn(player, 'play').mockImplementation(() => {
+    throw new Error('Session activation failed');
+  });
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(playing()).toEqual([]);
+
+  call.mockRestore();
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(playing()).toEqual(['bugle']);
+});
+
 test('a ring silenced while it starts never sounds', async () => {
   await Promise.all([speaker.ring(BUGLE), speaker.silence()]);
   expect(playing()).toEqual([]);

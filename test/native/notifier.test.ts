@@ -50,11 +50,12 @@ describe.each([
     expect(registered).toEqual(expect.arrayContaining(named));
   });
 
-  test('a trigger is for the planned instant, and one in the past rejects', async () => {
+  test('a trigger is for the planned second, never early, and one in the past rejects', async () => {
     const phone = boot(platform, build);
-    const at = Date.now() + 86_400_000;
+    const at = Math.round(Date.now() / 1000) * 1000 + 86_400_000;
     expect((await scheduled(phone, { at })).trigger.timestamp).toBe(at);
-    await expect(scheduled(phone, { at: Date.now() - 1 })).rejects.toThrow('future');
+    expect((await scheduled(phone, { at: at + 1 })).trigger.timestamp).toBe(at + 1000);
+    await expect(scheduled(phone, { at: Date.now() - 1000 })).rejects.toThrow('future');
   });
 
   test('cancel and dismiss each remove only their own', async () => {
@@ -172,11 +173,11 @@ describe('iOS', () => {
     expect((await scheduled(phone, { kind: 'reminder' })).notification.ios.critical).toBeUndefined();
   });
 
-  test('an open app is left to sound an alarm itself, but not a reminder', async () => {
+  test('with the app open an alarm still sounds, since media volume may be zero, but shows no banner', async () => {
     const phone = boot('ios');
     const whenOpen = async (kind) =>
       (await scheduled(phone, { kind })).notification.ios.foregroundPresentationOptions;
-    expect(await whenOpen('followUp')).toMatchObject({ sound: false, banner: false });
+    expect(await whenOpen('followUp')).toMatchObject({ sound: true, banner: false });
     expect(await whenOpen('reminder')).toMatchObject({ sound: true, banner: true });
   });
 

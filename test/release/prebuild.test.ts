@@ -121,10 +121,10 @@ describe('iOS', () => {
     );
   });
 
-  test('runs the background task, plays no background audio, and backs up the rules', () => {
+  test('runs the background task, rings on once locked, and backs up the rules', () => {
     const info = readPlist('Info.plist');
     expect(info.UIBackgroundModes).toContain('processing');
-    expect(info.UIBackgroundModes).not.toContain('audio');
+    expect(info.UIBackgroundModes).toContain('audio');
     expect(info.BGTaskSchedulerPermittedIdentifiers).toEqual(['com.expo.modules.backgroundtask.processing']);
     expect(info.RCTAsyncStorageExcludeFromBackup).toBe(false);
   });

@@ -14,8 +14,8 @@ function alarmOptions(planned: PlannedNotification, sound: AlarmSound, critical:
     sound: `${sound.soundId}.wav`,
     interruptionLevel: critical ? 'critical' : 'timeSensitive',
     ...(critical && { critical, criticalVolume: 1 }),
-    // While the app is open it shows Ringing and plays the sound itself.
-    foregroundPresentationOptions: { sound: false, banner: false, badge: false, list: true },
+    // An open app shows Ringing and plays too, but at media volume, which may be zero and only the user can raise.
+    foregroundPresentationOptions: { sound: true, banner: false, badge: false, list: true },
   };
 }
 

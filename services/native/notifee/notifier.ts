@@ -1,5 +1,6 @@
 import notifee, { TriggerType, type Notification, type TimestampTrigger } from '@notifee/react-native';
 
+import { SECOND } from '@/domain/time/dates';
 import type { Notifier } from '@/services/device';
 import type { AlarmSound, PlannedNotification } from '@/types/notification';
 
@@ -17,7 +18,8 @@ export function notifeeCalls(
       const { notification, alarmManager } = await prepare(planned, sound, true);
       await notifee.createTriggerNotification(notification, {
         type: TriggerType.TIMESTAMP,
-        timestamp: planned.at,
+        // iOS drops the fraction, and a snooze that arrived before its time would be removed as stale.
+        timestamp: Math.ceil(planned.at / SECOND) * SECOND,
         alarmManager,
       });
     },
