@@ -21,7 +21,7 @@ export function useOverlayFocus(shown: boolean): RefObject<View | null> {
 
   useEffect(() => {
     return () => {
-      if (opener instanceof HTMLElement) opener.focus({ preventScroll: true });
+      if (opener && opener instanceof HTMLElement) opener.focus({ preventScroll: true });
     };
   }, [opener]);
 

@@ -32,6 +32,8 @@ export function AppNavigator(): ReactElement {
     <Stack
       screenOptions={{
         headerShown: false,
+        // From iOS 26 a swipe anywhere goes back, which would take over drags on the dial and the sliders.
+        fullScreenGestureEnabled: false,
         animation: reducedMotion ? 'fade' : 'default',
         contentStyle: { backgroundColor: colors.surface },
       }}
