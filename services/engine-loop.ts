@@ -8,7 +8,7 @@ import { MINUTE } from '@/domain/time/dates';
 import type { Instant } from '@/types/fields';
 import type { PlannedNotification } from '@/types/notification';
 
-import { succeeds } from './attempt';
+import { attempt, succeeds } from './attempt';
 import { Collections } from './collections';
 import type { Device, Unsubscribe } from './device';
 import { type EngineState, type Snapshot, snapshotTaker, whatComesNext } from './engine-state';
@@ -151,9 +151,14 @@ export function createEngineLoop(
     status = { ...status, displayedIds: await ringer.follow(state, status.displayedIds, notices) };
     await succeeds(() => afterPublish(state));
 
-    const synced = await syncWindow(state, notifier, schedule, () => queued > 1);
-    if (!synced) return;
     const { alarms } = collections.data;
+    // The caller has had its answer by now, so only the coverage can say that planning threw.
+    const unplanned = {
+      coverage: { through: state.today, partial: true, failed: true },
+      armed: alarms.armed,
+    };
+    const synced = await attempt(() => syncWindow(state, notifier, schedule, () => queued > 1), unplanned);
+    if (!synced) return;
     if (JSON.stringify(synced.armed) !== JSON.stringify(alarms.armed)) {
       collections.record({ ...collections.data, alarms: { ...alarms, armed: synced.armed } });
       await collections.flush();
@@ -171,11 +176,7 @@ export function createEngineLoop(
       const pass = async (): Promise<void> => {
         // Stands only if this pass throws, which must not stop the clock for good.
         lookAgainIn(MINUTE);
-        await Promise.all([
-          collections.load(),
-          vault.load(),
-          (look || !store.getState().ready) && lookAtPhone(),
-        ]);
+        await Promise.all([collections.load(), vault.load(), (look || !schedule.known) && lookAtPhone()]);
         const turn = settleNow();
         // A change that throws fails its caller alone. What has fallen due still rings.
         const result = Promise.resolve(turn).then(change);

@@ -22,6 +22,8 @@ const NOT_OURS = '';
 export class PhoneSchedule {
   /** By id, what each was created from. */
   pending: Map<string, string> = new Map();
+  /** False until the phone has said what it holds, and again whenever it fails to. */
+  known: boolean = false;
   private readonly notifier: Notifier;
   private readonly clock: Clock;
 
@@ -31,8 +33,9 @@ export class PhoneSchedule {
   }
 
   async reread(): Promise<void> {
-    const ids = await attempt(() => this.notifier.pendingIds(), [...this.pending.keys()]);
-    this.pending = new Map(ids.map((id) => [id, this.pending.get(id) ?? NOT_OURS]));
+    const ids = await attempt(() => this.notifier.pendingIds(), null);
+    this.known = ids !== null;
+    if (ids) this.pending = new Map(ids.map((id) => [id, this.pending.get(id) ?? NOT_OURS]));
   }
 
   /** The number of calls that failed, or null if it yielded before the end. */

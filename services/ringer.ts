@@ -8,8 +8,8 @@ import type { EngineState } from './engine-state';
 
 /** Keeps the speaker and the delivered notifications in step with what is ringing. */
 export class Ringer {
-  /** Null after a call that failed, since it may still have had its effect. */
-  private playing: boolean | null = false;
+  /** The rings that the speaker plays for. Null after a call that failed, since it may still have had its effect. */
+  private playingFor: string[] | null = [];
   private readonly device: Device;
 
   constructor(device: Device) {
@@ -28,10 +28,12 @@ export class Ringer {
     const sound = { soundId, vibrate };
     const sounding = state.data.alarms.rings.filter((ring) => isSounding(ring, now));
 
-    const play = sounding.length > 0 && (foreground || speaker.worksInBackground);
-    if (play !== this.playing) {
-      this.playing = (await succeeds(() => (play ? speaker.ring(sound) : speaker.silence()))) ? play : null;
-    }
+    const playFor = foreground || speaker.worksInBackground ? sounding.map(({ id }) => id) : [];
+    const play = playFor.length > 0;
+    // Off screen the player gives up by itself, so a ring shares only the sound of one that is still going.
+    const inStep = play ? this.playingFor?.some((id) => playFor.includes(id)) : this.playingFor?.length === 0;
+    this.playingFor =
+      inStep || (await succeeds(() => (play ? speaker.ring(sound) : speaker.silence()))) ? playFor : null;
 
     const soundingIds = sounding.flatMap((ring) => [ring.id, ...(ring.mission?.joined ?? [])]);
     const kept: string[] = [];

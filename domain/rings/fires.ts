@@ -47,6 +47,8 @@ export function findFires(log: AlarmLog, moment: Moment): Fire[] {
   const { now, schedule, watching } = moment;
   const displayed = moment.displayedIds.flatMap((id) => readNotificationId(id) ?? []);
   const isDisplayed = (ringId: string): boolean => displayed.some((shown) => shown.ringId === ringId);
+  const armedFor = (ringId: string): Armed | undefined =>
+    log.armed.find(({ id }) => id === alarmNotificationId(ringId, 'ring'));
 
   function soundedOnTime(ring: Ring, armed: Armed | undefined): Ring['sounded'] {
     if (watching) return now - ring.soundsAt < ON_TIME && moment.notificationsAllowed ? 'yes' : 'no';
@@ -57,28 +59,31 @@ export function findFires(log: AlarmLog, moment: Moment): Fire[] {
 
   function fireOf(alarm: DayAlarm, dueAt: Instant): Fire {
     const ring = { ...ringFor(schedule, alarm), soundsAt: dueAt };
-    const armedId = alarmNotificationId(ring.id, 'ring');
-    const armed = log.armed.find(({ id }) => id === armedId);
+    const armed = armedFor(ring.id);
     const sounded = soundedOnTime(ring, armed);
     const late = now - dueAt;
+    const over = late >= RING_LENGTH;
     const aboutToSound = moment.foreground || isDisplayed(ring.id) || armed?.at === dueAt;
-    const startsLate = late < ON_TIME ? !aboutToSound : sounded === 'no' && late < RING_LENGTH;
+    const startsLate = late < ON_TIME ? !aboutToSound : sounded === 'no' && !over;
     // An alarm that is over, or that an unreadable ledger cannot judge, is what the phone was given.
-    const asArmed = armed && (late >= RING_LENGTH || moment.incomplete) ? armed.serious : true;
+    const repeated = displayed.some(({ ringId, kind }) => ringId === ring.id && kind === 'repeat');
+    const asArmed = over || moment.incomplete ? (armed?.serious ?? (repeated || !over)) : true;
     return {
       ring: { ...ring, sounded, soundsAt: startsLate ? now : dueAt },
       wantsSerious: alarm.serious && asArmed,
     };
   }
 
-  /** A closed app rang it, and then travel or a change of the clock put its time ahead again. */
-  function rangEarlier(armed: Armed): Fire[] {
-    const ref = readNotificationId(armed.id);
-    // Only on proof. A trigger that has merely gone may have fallen due while the phone was off for the flight.
-    const alarm = ref && isDisplayed(ref.ringId) && alarmBehind(schedule, ref);
+  /**
+   * A closed app rang it, and then travel or a change of the clock put its time ahead again. Only a delivered
+   * notification proves that: a trigger that has merely gone may have fallen due with the phone switched off.
+   */
+  function rangEarlier(shown: AlarmNotificationRef): Fire[] {
+    const alarm = alarmBehind(schedule, shown);
     if (!alarm || alarm.at <= now) return [];
     // With the clock set back there is no telling when, so long enough ago to be over.
-    return [fireOf(alarm, armed.at <= now ? armed.at : now - MISSION_HOURS * HOUR)];
+    const armedAt = armedFor(shown.ringId)?.at ?? Infinity;
+    return [fireOf(alarm, armedAt <= now ? armedAt : now - MISSION_HOURS * HOUR)];
   }
 
   /** The phone is ringing for something that unreadable or damaged data cannot explain. It rings. */
@@ -94,7 +99,7 @@ export function findFires(log: AlarmLog, moment: Moment): Fire[] {
 
   const fires = [
     ...alarmsBetween(schedule, lastSettled(log, moment), now).map((alarm) => fireOf(alarm, alarm.at)),
-    ...(watching ? [] : log.armed.flatMap(rangEarlier)),
+    ...(watching ? [] : displayed.flatMap(rangEarlier)),
     ...(moment.incomplete || log.damaged.length > 0 ? displayed.flatMap(adopt) : []),
   ];
   return sortedBy(fires, ({ ring }) => ring.fireAt);

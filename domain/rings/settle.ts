@@ -1,9 +1,10 @@
+import { REMINDER_TIME } from '@/constants/limits';
 import type { Instant } from '@/types/fields';
 import type { AlarmLog, Ring, SeriousRing } from '@/types/ring';
 import type { RingRecords } from '@/types/stored-data';
 
 import { charge } from '../serious/ledger';
-import { MINUTE, timestampOf } from '../time/dates';
+import { timestampOf } from '../time/dates';
 import { type Fire, findFires } from './fires';
 import { readNotificationId } from './ids';
 import { isSerious, joinMission, topUpRepeats, withNewMission } from './mission';
@@ -60,8 +61,8 @@ function attend(records: RingRecords, ring: Ring, moment: Moment): RingRecords {
 function markSettled(log: AlarmLog, { now, schedule: { zone }, pendingIds, incomplete }: Moment): AlarmLog {
   const reminders = log.armed
     .filter(({ id, at }) => at <= now && !readNotificationId(id))
-    // One that is still pending well past its time has moved west with an iPhone.
-    .filter(({ id, at }) => now - at < MINUTE || !pendingIds.includes(id))
+    // One that is still pending at any other time of day has moved west with an iPhone.
+    .filter(({ id }) => zone.timeAt(now) === REMINDER_TIME || !pendingIds.includes(id))
     .map(({ id }) => id);
   const reminded = [...new Set([...log.reminded, ...reminders])].slice(-REMEMBERED_REMINDERS);
   // The mark stays put while data is unreadable, so that this stretch is settled again with all of it.

@@ -143,3 +143,15 @@ describe.each(PLATFORMS)('Serious Alarm on %s', (platform) => {
     expect(phone.uses()).toMatchObject([{ date: '2027-03-02', kind: 'trial' }]);
   });
 });
+
+test('a closed iPhone is not charged for an alarm that it rang as regular with no record of it', async () => {
+  const phone = await install({ rules: [DAILY_SERIOUS] });
+  const allow = (granted: boolean) =>
+    phone.setPermission('motion', granted).then(() => phone.setPermission('notifications', granted));
+  await allow(false);
+  await phone.kill();
+  await allow(true);
+  await phone.advanceTo(march(2, '12:00'));
+  await phone.open();
+  expect([phone.history(), phone.uses()]).toMatchObject([[{ sounded: 'yes', mission: null }], []]);
+});

@@ -96,6 +96,17 @@ describe('a closed iPhone flown west', () => {
     expect(phone.pendingAt('ring')[0]).toBe(march(10, '09:30'));
   });
 
+  test('does not repeat one that rang after notifications were allowed behind its back', async () => {
+    const phone = await install();
+    await phone.setPermission('notifications', false);
+    await phone.kill();
+    await phone.setPermission('notifications', true);
+    await phone.advanceTo(march(2, '08:00'));
+    await phone.setZone('America/Los_Angeles');
+    await phone.open();
+    expect(phone.pendingAt('ring')[0]).toBe(march(3, '09:30'));
+  });
+
   test('keeps the rest reminder when opened between the old 21:00 and the new', async () => {
     const phone = await install({ rules: [DAILY_SERIOUS] });
     await phone.kill();

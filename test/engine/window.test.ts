@@ -1,17 +1,17 @@
 import { saveOverride } from '@/domain/edits/exceptions';
-import { saveRule } from '@/domain/edits/rules';
+import { deleteRule, saveRule } from '@/domain/edits/rules';
 import { changeSettings } from '@/domain/edits/settings';
 import { snoozeRing, startTestAlarm, stopRing } from '@/domain/rings/actions';
 import { timeOf } from '@/domain/time/dates';
 
-import { DAILY, DAILY_SERIOUS, install, march } from '../support/phone';
+import { DAILY, DAILY_SERIOUS, install, march, type TestPhone } from '../support/phone';
 import { EVERY_DAY } from '../support/schedule';
 
 describe.each([
   ['ios', 64, 9],
   ['android', 50, 2],
 ] as const)('the scheduling window on %s', (platform, limit, followUps) => {
-  async function callsDuring(phone: Awaited<ReturnType<typeof install>>, work: () => Promise<unknown>) {
+  async function callsDuring(phone: TestPhone, work: () => Promise<unknown>) {
     const before = phone.log().calls;
     await work();
     const after = phone.log().calls;
@@ -98,6 +98,17 @@ describe.each([
     await phone.answer(stopRing(phone.rings()[0].id));
     await phone.edit(saveRule(DAILY));
     expect([phone.pendingAt('notice').length, phone.log().overflows]).toEqual([1, 0]);
+  });
+
+  test('asks again what the phone holds before an edit, where it failed to say', async () => {
+    const phone = await install({ platform });
+    await phone.kill();
+    phone.faults.fail('notifier.pendingIds');
+    phone.faults.fail('notifier.schedule');
+    await phone.open();
+    phone.faults.clear();
+    await phone.edit(deleteRule(DAILY.id));
+    expect(phone.pending()).toEqual([]);
   });
 
   test('finds a slot for a snooze when its follow-ups cannot be cancelled', async () => {
