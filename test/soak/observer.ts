@@ -71,6 +71,8 @@ export class Observer {
       delivered: state.deliveries.slice(before.deliveries).map(soundOf),
       held: state.pending.filter(({ armed }) => armed).map(soundOf),
       spareSlots: notifications.limit - state.pending.length,
+      /** A trigger that is overdue and still listed takes the last slot for a minute. */
+      arriving: state.pending.some(({ at }) => at <= now),
       overflowed: notifications.overflows > before.overflows,
     };
   }

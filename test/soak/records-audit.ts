@@ -26,13 +26,10 @@ const dateOf = (id: string) => id.slice(0, 10);
 
 /** Compares the app's rings and charges with the model's. */
 export class RecordsAudit {
-  /**
-   * Alarms about which the app cannot know the truth: an answer that never reached the disk, or a fire that
-   * left no trace. Its own account of these is accepted, within bounds, and the model carries on from it.
-   */
-  readonly inDoubt = new Set<string>();
-
-  constructor(private readonly rings: Rings) {}
+  constructor(
+    private readonly rings: Rings,
+    private readonly inDoubt: Set<string>,
+  ) {}
 
   check(records: RingRecords, now: number, mayHaveForgotten: boolean) {
     const underWay = records.alarms.rings.map(inModelTerms);

@@ -73,7 +73,7 @@ export function sleeper(world: World, dice: Dice) {
     if (!next || next.at !== alarm?.at || screen().unreadable.length > 0) return;
     const applies = alarm.at - world.now <= 3 * HOUR && !model.forecast([alarm])[0].mission;
     const setSkipped = (skipped: boolean) => (seen: Seen) => {
-      if (seen.unsaved) audit.records.inDoubt.add(alarm.id);
+      if (seen.unsaved) audit.doubts.ids.add(alarm.id);
       if (skipped) rings.spent.add(alarm.id);
       else rings.spent.delete(alarm.id);
     };

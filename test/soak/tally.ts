@@ -3,7 +3,7 @@ export const CAUSES = {
   off: 'phone switched off',
   jumped: 'jumped over by a zone or clock change',
   zone: 'app closed in a new zone',
-  clock: 'app closed at a clock change',
+  clock: 'clock changed before the app could run',
   notifications: 'notifications denied',
   exactAlarms: 'exact alarms denied',
   motion: 'app closed at a change of motion access',

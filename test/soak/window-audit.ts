@@ -30,10 +30,11 @@ export class WindowAudit {
   review(coming: Ring[], seen: Seen, event: Cause | null) {
     const essentials = this.model.essentials(coming, seen.now);
     const firsts = coming.map(firstSound);
+    const reminders = coming.flatMap((ring) => this.model.reminders(ring)).filter(({ at }) => at > seen.now);
     const held = new Set(seen.held.map(nameOf));
     const isHeld = (sound: Sound) => held.has(nameOf(sound));
     if (seen.calm && seen.exact) {
-      this.checkNothingElse(coming, seen);
+      this.checkNothingElse(coming, reminders, seen);
       checkOrderOfSlots(essentials, firsts, isHeld, seen);
     }
 
@@ -46,16 +47,16 @@ export class WindowAudit {
 
     const cause = !seen.exact ? 'exactAlarms' : seen.calm ? 'slots' : (seen.trouble ?? event ?? 'slots');
     const earlier = seen.calm ? undefined : this.gaps;
-    this.expected = [...essentials.filter(({ kind }) => kind !== 'ring'), ...firsts];
+    const sounds = new Map([...essentials, ...firsts, ...reminders].map((sound) => [nameOf(sound), sound]));
+    this.expected = [...sounds.values()];
     this.gaps = new Map(
-      this.expected.map(nameOf).map((name) => [name, held.has(name) ? null : (earlier?.get(name) ?? cause)]),
+      [...sounds.keys()].map((name) => [name, held.has(name) ? null : (earlier?.get(name) ?? cause)]),
     );
   }
 
-  private checkNothingElse(coming: Ring[], { held }: Seen) {
+  private checkNothingElse(coming: Ring[], reminders: Sound[], { held }: Seen) {
     const { rings } = this.model;
     const byId = new Map([...coming, ...rings.underWay].map((ring) => [ring.id, ring]));
-    const reminders = coming.flatMap((ring) => this.model.reminders(ring));
     const isDue = (sound: Sound) =>
       sound.kind === 'reminder'
         ? reminders.some(({ id, at }) => id === sound.id && at === sound.at)
@@ -77,7 +78,7 @@ function checkOrderOfSlots(
   const leftOut = firsts.find((sound) => !isHeld(sound));
   if (!leftOut) return;
   if (seen.spareSlots > 0) fail(`Left out with slots to spare: ${describeSound(leftOut)}`);
-  if (!seen.held.some(({ kind, at }) => kind === 'notice' && at <= leftOut.at))
+  if (!seen.arriving && !seen.held.some(({ kind, at }) => kind === 'notice' && at <= leftOut.at))
     fail(`Left out with no notice: ${describeSound(leftOut)}`);
 
   const needed = new Set(essentials.map(nameOf));

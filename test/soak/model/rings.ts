@@ -68,6 +68,7 @@ export class Rings {
     const running = this.serious;
     this.uses = uses ?? this.uses;
     this.spent.add(alarm.id);
+    this.missed.delete(alarm.id);
     if (!ring.mission || !running) return void this.underWay.push(ring);
     this.topUp(at);
     const joined = [...running.mission.joined, alarm.id];
