@@ -1,5 +1,5 @@
 /** `inset` is the side padding inside cards and rows. */
-export const SPACE = { xxs: 2, xs: 4, sm: 8, md: 12, inset: 14, lg: 16, xl: 24, xxl: 32 } as const;
+export const SPACE = { xxs: 2, xs: 4, sm: 8, md: 12, inset: 14, lg: 16, xl: 24 } as const;
 
 export const RADIUS = { sm: 12, md: 16, lg: 20, sheet: 28, pill: 999 } as const;
 

@@ -1,9 +1,17 @@
+import type { LocalDate } from '@/types/fields';
+import type { Ring } from '@/types/ring';
 import { LAST_WEEK, type Rule, type Shift } from '@/types/rule';
 
 import { joinWithAnd, sortedBy } from './lists';
 import type { Source } from './resolution/claim';
 import { weekOrder } from './time/dates';
-import { shortWeekdayName, weekdayName } from './time/format';
+import {
+  formatRelativeDate,
+  formatShortDate,
+  formatTime,
+  shortWeekdayName,
+  weekdayName,
+} from './time/format';
 
 const MONDAY = 1;
 
@@ -48,4 +56,21 @@ export function alarmLabel(source: Source): string {
   if ('shift' in source && source.shift) return shiftName(source.shift);
   if (source.kind === 'extra') return source.extra.label || 'Extra alarm';
   return 'rule' in source ? `${ruleName(source.rule)} alarm` : 'Alarm';
+}
+
+/** Why a ring was missed, to follow its label or a count. */
+export function missCause(sounded: Ring['sounded']): string {
+  return sounded === 'no' ? 'could not ring' : 'rang with no answer';
+}
+
+type DateAndTime = Pick<Ring, 'date' | 'time'>;
+
+/** "Fri, Mar 19 at 6:30". */
+export function describeAlarm({ date, time }: DateAndTime, today: LocalDate, hour12: boolean): string {
+  return `${formatShortDate(date, today)} at ${formatTime(time, hour12)}`;
+}
+
+/** "tomorrow at 6:30". */
+export function describeNearAlarm({ date, time }: DateAndTime, today: LocalDate, hour12: boolean): string {
+  return `${formatRelativeDate(date, today)} at ${formatTime(time, hour12)}`;
 }

@@ -2,19 +2,14 @@ import createContextHook from '@nkzw/create-context-hook';
 import { useState } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 
-export interface Action {
-  label: string;
-  onPress: () => void;
-}
-
 interface ToastState {
-  toast: { message: string; action?: Action } | null;
+  toast: { message: string } | null;
   /** The focused screen's bottom bar, which toasts sit above. */
   bottomBar: { height: number } | null;
 }
 
 interface Toaster {
-  show: (message: string, options?: { action?: Action }) => void;
+  show: (message: string) => void;
   dismiss: () => void;
   store: StoreApi<ToastState>;
 }
@@ -22,7 +17,7 @@ interface Toaster {
 function createToaster(): Toaster {
   const store = createStore<ToastState>(() => ({ toast: null, bottomBar: null }));
   return {
-    show: (message, options) => store.setState({ toast: { message, ...options } }),
+    show: (message) => store.setState({ toast: { message } }),
     dismiss: () => store.setState({ toast: null }),
     store,
   };

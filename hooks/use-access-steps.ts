@@ -1,9 +1,8 @@
 import { useState } from 'react';
 
 import { type AccessStep, accessSteps, type StepTopic } from '@/domain/access/access-steps';
-
-import { useEngine, useEngineState } from './engine-provider';
-import { useAlarmChecks } from './use-alarm-checks';
+import { useEngine, useEngineState } from '@/hooks/engine-provider';
+import { useAlarmChecks } from '@/hooks/use-alarm-checks';
 
 interface AccessSteps {
   steps: AccessStep[];

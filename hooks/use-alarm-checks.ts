@@ -1,7 +1,6 @@
 import { type AlarmCheck, alarmChecks, type CheckFix } from '@/domain/access/alarm-checks';
-
-import { useEngine, useEngineState } from './engine-provider';
-import { useToday } from './use-app-state';
+import { useEngine, useEngineState } from '@/hooks/engine-provider';
+import { useToday } from '@/hooks/use-app-state';
 
 /** Problems first, the most urgent on top. */
 export function useAlarmChecks(): AlarmCheck[] {

@@ -1,8 +1,7 @@
 import type { Outlook } from '@/domain/outlook';
+import { useEngineState } from '@/hooks/engine-provider';
 import type { LocalDate } from '@/types/fields';
 import type { Locale, Settings } from '@/types/settings';
-
-import { useEngineState } from './engine-provider';
 
 export const useOutlook = (): Outlook => useEngineState((state) => state.outlook);
 export const useToday = (): LocalDate => useEngineState((state) => state.today);

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 
 import { blankRule } from '@/domain/rules/draft';
+import { useEngine } from '@/hooks/engine-provider';
 import type { SimpleRule } from '@/types/rule';
-
-import { useEngine } from './engine-provider';
 
 /** Its id lasts as long as the component, so saving twice makes one rule. */
 export function useBlankRule(): SimpleRule {

@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 
-import { useHeldBrowserBack } from './use-held-browser-back';
+import { useHeldBrowserBack } from '@/hooks/use-held-browser-back';
 
 interface LeaveQuestion {
   asking: boolean;

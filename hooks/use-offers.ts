@@ -1,11 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { useEngine, useEngineState } from '@/hooks/engine-provider';
+import { storeClient } from '@/hooks/store-client';
 import { failureOf, type Offer, type StoreFailure } from '@/services/billing';
 import { byDeadline } from '@/services/deadlines';
 import type { Purchases } from '@/services/purchases';
-
-import { useEngine, useEngineState } from './engine-provider';
-import { storeClient } from './store-client';
 
 export type OffersState =
   { status: 'loading' } | { status: 'ready'; offers: Offer[] } | { status: StoreFailure; retry: () => void };

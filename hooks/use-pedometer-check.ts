@@ -2,8 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { addSample, movementProgress, NO_MOVEMENT } from '@/domain/serious/motion';
 import { reportStuckAt } from '@/domain/waking/stuck-pedometer';
-
-import { useEngine } from './engine-provider';
+import { useEngine } from '@/hooks/engine-provider';
 
 interface PedometerCheck {
   /** From 0 to 1, or null while no check runs. */

@@ -3,8 +3,7 @@ import type { Route } from 'expo-router/react-navigation';
 import { useCallback, useRef } from 'react';
 
 import type { PremiumFeature } from '@/constants/premium-features';
-
-import { useEngine } from './engine-provider';
+import { useEngine } from '@/hooks/engine-provider';
 
 /** Calls back once, when the screen now on show has been left and is on show again. Returns the way to stop. */
 function onReturn(

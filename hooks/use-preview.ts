@@ -2,8 +2,7 @@ import { useMemo } from 'react';
 
 import { type Edit, type Refusal, tryEdit } from '@/domain/edits/edit';
 import { type Outlook, outlookBuilder } from '@/domain/outlook';
-
-import { useEngineState } from './engine-provider';
+import { useEngineState } from '@/hooks/engine-provider';
 
 export type Preview = { ok: true; outlook: Outlook } | Refusal;
 

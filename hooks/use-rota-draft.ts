@@ -5,11 +5,10 @@ import { saveRotaEndingPrevious, saveRule } from '@/domain/edits/rules';
 import { rulesOfKind } from '@/domain/resolution/rules-of-kind';
 import { blankRota, type DraftChange, draftOf, type RotaDraft, typingError } from '@/domain/rota/draft';
 import { canHandOver, carrySwaps, rotaOf } from '@/domain/rota/save';
+import { useEngineState } from '@/hooks/engine-provider';
+import { useToday } from '@/hooks/use-app-state';
+import { useBlankRule } from '@/hooks/use-blank-rule';
 import type { RotaRule } from '@/types/rule';
-
-import { useEngineState } from './engine-provider';
-import { useToday } from './use-app-state';
-import { useBlankRule } from './use-blank-rule';
 
 export interface DraftProps {
   draft: RotaDraft;

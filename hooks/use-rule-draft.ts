@@ -11,10 +11,9 @@ import {
   weekdayAlone,
   weekdayHolder,
 } from '@/domain/rules/draft';
+import { useEngineState } from '@/hooks/engine-provider';
+import { useBlankRule } from '@/hooks/use-blank-rule';
 import type { SimpleRule, Snooze } from '@/types/rule';
-
-import { useEngineState } from './engine-provider';
-import { useBlankRule } from './use-blank-rule';
 
 /** What the Rule Editor was opened for. */
 export type RuleSubject =

@@ -1,9 +1,8 @@
 import { useMemo } from 'react';
 
 import { listEntries, type RuleList } from '@/domain/rules/list';
-
-import { useEngineState } from './engine-provider';
-import { useToday } from './use-app-state';
+import { useEngineState } from '@/hooks/engine-provider';
+import { useToday } from '@/hooks/use-app-state';
 
 /** Sorted again only when a listed collection changes, not with each ring or step. */
 export function useRuleList(): RuleList {

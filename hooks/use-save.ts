@@ -1,11 +1,10 @@
 import { useCallback } from 'react';
 
 import type { Edit } from '@/domain/edits/edit';
+import { useEngine } from '@/hooks/engine-provider';
+import { useToast } from '@/hooks/toast-provider';
 import type { EditResult } from '@/services/engine';
 import { saveConfirmation } from '@/services/save-confirmation';
-
-import { useEngine } from './engine-provider';
-import { useToast } from './toast-provider';
 
 interface SaveOptions {
   /** Opens the toast that says when the next alarm rings, as in "Saved". Without it a success is silent. */

@@ -1,10 +1,9 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
 import { SECOND } from '@/domain/time/dates';
+import { useEngine } from '@/hooks/engine-provider';
 import type { Unsubscribe } from '@/services/device';
 import type { Instant } from '@/types/fields';
-
-import { useEngine } from './engine-provider';
 
 /** Counts down to 0 by the device's clock. It renders each second, so call it from a small component. */
 export function useSecondsUntil(at: Instant): number {

@@ -3,8 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 
 import { PREVIEW_MS } from '@/constants/ring-style';
 import type { SoundId } from '@/constants/sounds';
-
-import { useEngine } from './engine-provider';
+import { useEngine } from '@/hooks/engine-provider';
 
 interface SoundPreview {
   playing: SoundId | null;

@@ -1,7 +1,6 @@
 import { type Standing, standingOf } from '@/domain/premium/standing';
+import { useEngineState } from '@/hooks/engine-provider';
 import type { Entitlement } from '@/types/entitlement';
-
-import { useEngineState } from './engine-provider';
 
 /** By the engine's entitlement, unless given another. */
 export function useStanding(entitlement?: Entitlement): Standing {

@@ -14,13 +14,12 @@ import {
   thanksMessage,
 } from '@/domain/premium/store-messages';
 import { wakingOf } from '@/domain/waking/stage';
+import { useEngine, useEngineState } from '@/hooks/engine-provider';
+import { storeClient } from '@/hooks/store-client';
+import { useToast } from '@/hooks/toast-provider';
 import type { EngineState } from '@/services/engine-state';
 import type { Purchases } from '@/services/purchases';
 import type { Entitlement, Product } from '@/types/entitlement';
-
-import { useEngine, useEngineState } from './engine-provider';
-import { storeClient } from './store-client';
-import { useToast } from './toast-provider';
 
 export interface StoreRequests {
   send: (request: StoreRequest) => void;

@@ -4,10 +4,9 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { MINUTE } from '@/domain/time/dates';
 import { type Waking, wakingOf } from '@/domain/waking/stage';
+import { useEngine, useEngineState } from '@/hooks/engine-provider';
+import { useToast } from '@/hooks/toast-provider';
 import type { EngineState } from '@/services/engine-state';
-
-import { useEngine, useEngineState } from './engine-provider';
-import { useToast } from './toast-provider';
 
 function selectWaking({ data, completedMission }: EngineState): Waking | null {
   return wakingOf(data.alarms.rings, completedMission);

@@ -1,5 +1,6 @@
+import { describeNearAlarm } from '@/domain/describe';
 import { displacedDate } from '@/domain/serious/displaced';
-import { formatRelativeDate, formatShortDate, formatTime, formatWait } from '@/domain/time/format';
+import { formatShortDate, formatWait } from '@/domain/time/format';
 import type { Rule } from '@/types/rule';
 
 import type { EngineState } from './engine-state';
@@ -12,7 +13,7 @@ function isSerious(rule: Rule): boolean {
 export function saveConfirmation(before: EngineState, after: EngineState): string {
   const { next, now, today, locale, data, entitlement } = after;
   if (!next) return 'No alarm is coming up.';
-  const when = `${formatRelativeDate(next.date, today)} at ${formatTime(next.time, locale.hour12)}`;
+  const when = describeNearAlarm(next, today, locale.hour12);
   const nextAlarm = `Next alarm ${when}, in ${formatWait(next.at - now)}.`;
 
   const usesAreShared = !entitlement.premium && (data.seriousDates.length > 0 || data.rules.some(isSerious));

@@ -1,4 +1,5 @@
 import { HORIZON_DAYS, REMINDER_TIME } from '@/constants/limits';
+import { canDeliver } from '@/domain/access/can-deliver';
 import { lastTrigger } from '@/domain/plan/alarm-notifications';
 import { firstUnscheduled, planWindow } from '@/domain/plan/window';
 import { planEnding } from '@/domain/premium/entitlement';
@@ -69,12 +70,12 @@ export async function syncWindow(
 
   const unscheduled = firstUnscheduled(upcoming, schedule.pending);
   const through = unscheduled ? addDays(unscheduled.date, -1) : addDays(state.today, HORIZON_DAYS - 1);
-  const canDeliver = access.notifications === 'granted' && access.exactAlarms !== false;
   return {
     coverage: { through, partial: unscheduled !== undefined, failed: failures > 0 },
     armed: notifications
       .filter(
-        ({ id, kind }) => canDeliver && (kind === 'ring' || kind === 'reminder') && schedule.pending.has(id),
+        ({ id, kind }) =>
+          canDeliver(access) && (kind === 'ring' || kind === 'reminder') && schedule.pending.has(id),
       )
       .map(({ id, at, serious }) => ({ id, at, serious })),
   };

@@ -7,6 +7,7 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 import { CELL_TEXT_SCALE } from '@/components/month/cell-look';
 import { MonthGrid } from '@/components/month/MonthGrid';
 import { WeekdayNames } from '@/components/month/WeekdayNames';
+import { dayLink } from '@/components/navigation/links';
 import { SPACE, TOUCH_TARGET } from '@/constants/scales';
 import { monthOnPage, weeksOf } from '@/domain/calendar/month-layout';
 import { useLocale, useOutlook } from '@/hooks/use-app-state';
@@ -29,7 +30,7 @@ export function MonthPager({ page, position, width, swiping, pan }: Pager): Reac
 
   const openDay = useCallback(
     (date: LocalDate) => {
-      if (!swiping.get()) router.navigate({ pathname: '/day/[date]', params: { date } });
+      if (!swiping.get()) router.navigate(dayLink(date));
     },
     [swiping],
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { NextAlarmActions } from '@/components/calendar/NextAlarmActions';
 import { PupCard } from '@/components/calendar/PupCard';
+import { dayLink } from '@/components/navigation/links';
 import { SeriousBadge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
 import { TimeText } from '@/components/ui/TimeText';
@@ -34,7 +35,7 @@ export function NextAlarmCard(): ReactElement {
   }
 
   const { date, label } = countdown;
-  const onPress = (): void => router.navigate({ pathname: '/day/[date]', params: { date } });
+  const onPress = (): void => router.navigate(dayLink(date));
   return (
     <PupCard
       pose={choices.snoozed ? 'sleeping' : 'standing'}

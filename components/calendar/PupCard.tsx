@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Pup, type PupPose } from '@/components/art/Pup';
+import type { Action } from '@/components/ui/action';
 import { DefaultTone } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACE } from '@/constants/scales';
 import { makeStyles } from '@/hooks/theme-provider';
-import type { Action } from '@/hooks/toast-provider';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
 
 /** With text larger than this, the words need the pup's room. */

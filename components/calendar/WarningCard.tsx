@@ -1,12 +1,13 @@
 import { type Href, router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import type { Action } from '@/components/ui/action';
 import { Notice } from '@/components/ui/Notice';
 import { changeSettings } from '@/domain/edits/settings';
 import { dismissDamage, dismissMissed } from '@/domain/rings/actions';
 import type { Dismissal, Remedy, Warning } from '@/domain/warnings/warning';
 import { useEngine } from '@/hooks/engine-provider';
-import { type Action, useToast } from '@/hooks/toast-provider';
+import { useToast } from '@/hooks/toast-provider';
 import { useSave } from '@/hooks/use-save';
 
 interface WarningCardProps {

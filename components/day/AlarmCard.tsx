@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { HollowPaw } from '@/components/art/HollowPaw';
 import { TimeCard } from '@/components/day/TimeCard';
-import { sourceEditorLink } from '@/components/editor/editor-links';
+import { sourceEditorLink } from '@/components/navigation/links';
 import { Badge, SeriousBadge } from '@/components/ui/Badge';
 import type { PlannedEntry } from '@/domain/day/entries';
 import { alarmNotes, sourceLine } from '@/domain/day/explain';

@@ -3,9 +3,9 @@ import { type ReactElement, useMemo, useState } from 'react';
 
 import { ShortList } from '@/components/day/ShortList';
 import { TimeCard } from '@/components/day/TimeCard';
-import { sourceEditorLink } from '@/components/editor/editor-links';
 import { RemovalDialog } from '@/components/editor/RemovalDialog';
 import { extraRemoval, overrideRemoval, type Removal } from '@/components/editor/removals';
+import { sourceEditorLink } from '@/components/navigation/links';
 import { IconButton } from '@/components/ui/IconButton';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { lapsedEntries, type LapsedEntry } from '@/domain/day/entries';

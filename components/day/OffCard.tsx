@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { TimeCard } from '@/components/day/TimeCard';
-import { ruleEditorLink, sourceEditorLink } from '@/components/editor/editor-links';
+import { ruleEditorLink, sourceEditorLink } from '@/components/navigation/links';
 import { outrankedNote, sourceLine, switchedOffRule } from '@/domain/day/explain';
 import { ruleName } from '@/domain/describe';
 import type { ResolvedDay } from '@/domain/resolution/resolve-day';

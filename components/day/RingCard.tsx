@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { TimeCard } from '@/components/day/TimeCard';
-import { sourceEditorLink } from '@/components/editor/editor-links';
+import { sourceEditorLink } from '@/components/navigation/links';
 import { SeriousBadge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';

@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import Footprints from 'lucide-react-native/icons/footprints';
 import { type ReactElement, useState } from 'react';
 
-import { sourceEditorLink } from '@/components/editor/editor-links';
-import { overrideLink } from '@/components/navigation/links';
+import { overrideLink, sourceEditorLink } from '@/components/navigation/links';
 import { SeriousSwitch } from '@/components/serious/SeriousSwitch';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';

@@ -8,13 +8,13 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TimeText } from '@/components/ui/TimeText';
-import { SHIFT_COLORS } from '@/constants/colors';
 import { SPACE } from '@/constants/scales';
+import { shiftFrom } from '@/domain/day/claims';
 import { timeOrOff } from '@/domain/day/explain';
 import type { Source } from '@/domain/resolution/claim';
-import { shiftColorName } from '@/domain/rota/shift-color';
 import { useTheme } from '@/hooks/theme-provider';
 import { useLocale } from '@/hooks/use-app-state';
+import { useShiftColors } from '@/hooks/use-shift-colors';
 import type { LocalTime } from '@/types/fields';
 
 interface TimeCardProps {
@@ -44,12 +44,11 @@ export function TimeCard({
   children,
   ...card
 }: TimeCardProps): ReactElement {
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
+  const colorsOf = useShiftColors();
   const { hour12 } = useLocale();
-  const shift = source && 'shift' in source ? source.shift : null;
-  const bar = shift
-    ? SHIFT_COLORS[shiftColorName(shift)][scheme].color
-    : colors[source ? KINDS[source.kind].bar : 'outline'];
+  const shift = shiftFrom(source);
+  const bar = shift ? colorsOf(shift).color : colors[source ? KINDS[source.kind].bar : 'outline'];
 
   return (
     <Card testID="time-card" bar={bar} onPress={link ? () => router.push(link) : undefined} {...card}>

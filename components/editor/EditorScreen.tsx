@@ -2,6 +2,8 @@ import { useIsFocused } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
+import type { Removal } from '@/components/editor/removals';
+import type { Action } from '@/components/ui/action';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { goBack } from '@/components/ui/go-back';
@@ -12,7 +14,6 @@ import type { PremiumFeature } from '@/constants/premium-features';
 import type { Edit, Refusal } from '@/domain/edits/edit';
 import type { Schedule } from '@/domain/resolution/schedule';
 import { useEngine } from '@/hooks/engine-provider';
-import type { Action } from '@/hooks/toast-provider';
 import { useIsPremium, useOutlook } from '@/hooks/use-app-state';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { usePremiumGate } from '@/hooks/use-premium-gate';
@@ -29,7 +30,7 @@ interface EditorScreenProps {
   /** Set where saving needs Premium. */
   feature?: PremiumFeature;
   /** For a record that already exists. */
-  remove?: { label: string; question: string; consequence: string; edit: Edit };
+  remove?: Removal;
   /** A way out of a refusal, such as a link to the rule in the way. */
   refusalAction?: (refusal: Refusal, saveInstead: (edit: Edit) => void) => Action | undefined;
   children: ReactNode;
@@ -121,7 +122,6 @@ export function EditorScreen({
           title={remove.question}
           message={remove.consequence}
           confirmLabel="Delete"
-          danger
           onConfirm={() => void submit(remove.edit, 'Deleted')}
           onCancel={() => setPhase('editing')}
         />
@@ -132,7 +132,6 @@ export function EditorScreen({
         message="They have not been saved, so your alarms stay as they were."
         confirmLabel="Discard"
         cancelLabel="Keep editing"
-        danger
         onConfirm={question.leave}
         onCancel={question.stay}
       />

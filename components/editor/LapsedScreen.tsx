@@ -1,15 +1,14 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
+import { RemovalDialog } from '@/components/editor/RemovalDialog';
 import type { Removal } from '@/components/editor/removals';
 import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { goBack } from '@/components/ui/go-back';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import type { PremiumFeature } from '@/constants/premium-features';
 import { usePremiumGate } from '@/hooks/use-premium-gate';
-import { useSave } from '@/hooks/use-save';
 
 interface LapsedScreenProps {
   title: string;
@@ -21,14 +20,7 @@ interface LapsedScreenProps {
 /** Stands in an editor's place after Premium has ended: the record can be read or deleted, but not changed. */
 export function LapsedScreen({ title, feature, remove, children }: LapsedScreenProps): ReactElement {
   const gate = usePremiumGate();
-  const save = useSave();
   const [asking, setAsking] = useState(false);
-
-  async function deleteAndLeave(): Promise<void> {
-    setAsking(false);
-    const { ok } = await save(remove.edit, { confirm: 'Deleted' });
-    if (ok) goBack();
-  }
 
   return (
     <Screen
@@ -37,15 +29,7 @@ export function LapsedScreen({ title, feature, remove, children }: LapsedScreenP
       footer={<Button label="Renew Premium" onPress={() => gate(feature)} />}
     >
       {children}
-      <ConfirmDialog
-        visible={asking}
-        danger
-        title={remove.question}
-        message={remove.consequence}
-        confirmLabel="Delete"
-        onConfirm={() => void deleteAndLeave()}
-        onCancel={() => setAsking(false)}
-      />
+      {asking && <RemovalDialog removal={remove} onClose={() => setAsking(false)} onDeleted={goBack} />}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ComponentType, type ReactElement, useState } from 'react';
 
-import { MissingScreen } from '@/components/navigation/MissingScreen';
+import { MissingRecord } from '@/components/navigation/MissingRecord';
 import { useEngine } from '@/hooks/engine-provider';
 import type { UserData } from '@/types/stored-data';
 
@@ -27,11 +27,5 @@ function Opened<Saved extends { id: string }>({
   const { store } = useEngine();
   // Read once, so that a deleted record stays on screen while its editor closes.
   const [saved] = useState(() => among(store.getState().data).find((record) => record.id === id));
-  if (saved || id === 'new') return <Editor saved={saved} />;
-  return (
-    <MissingScreen
-      title={`That ${noun} isn't here`}
-      text="It may have been deleted, or the link is wrong. Your alarms have not changed."
-    />
-  );
+  return saved || id === 'new' ? <Editor saved={saved} /> : <MissingRecord noun={noun} />;
 }

@@ -4,22 +4,28 @@ import type { Removal } from '@/components/editor/removals';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { useSave } from '@/hooks/use-save';
 
-export function RemovalDialog({ removal, onClose }: { removal: Removal; onClose: () => void }): ReactElement {
+interface RemovalDialogProps {
+  removal: Removal;
+  onClose: () => void;
+  onDeleted?: () => void;
+}
+
+export function RemovalDialog({ removal, onClose, onDeleted }: RemovalDialogProps): ReactElement {
   const save = useSave();
 
-  function remove(): void {
+  async function remove(): Promise<void> {
     onClose();
-    void save(removal.edit, { confirm: 'Deleted' });
+    const { ok } = await save(removal.edit, { confirm: 'Deleted' });
+    if (ok) onDeleted?.();
   }
 
   return (
     <ConfirmDialog
       visible
-      danger
       title={removal.question}
       message={removal.consequence}
       confirmLabel="Delete"
-      onConfirm={remove}
+      onConfirm={() => void remove()}
       onCancel={onClose}
     />
   );

@@ -13,7 +13,7 @@ import type { Snooze } from '@/types/rule';
 interface SnoozeRowProps {
   title?: string;
   value: Snooze;
-  onChange: (snooze: Snooze) => void;
+  onChange: (change: Partial<Snooze>) => void;
 }
 
 export function SnoozeRow({
@@ -36,7 +36,7 @@ export function SnoozeRow({
             max={SNOOZE_MINUTES.max}
             value={snoozeMinutes}
             format={(minutes) => `${minutes} min`}
-            onChange={(minutes) => onChange({ snoozeMinutes: minutes, snoozeCount })}
+            onChange={(minutes) => onChange({ snoozeMinutes: minutes })}
           />
           <Stepper
             title="Snooze count"
@@ -44,7 +44,7 @@ export function SnoozeRow({
             max={SNOOZE_COUNT.max}
             value={snoozeCount}
             format={(count) => (count === 0 ? 'Off' : countOf(count, 'time'))}
-            onChange={(count) => onChange({ snoozeMinutes, snoozeCount: count })}
+            onChange={(count) => onChange({ snoozeCount: count })}
           />
         </Group>
       </Sheet>

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 
+import { FocusedHeading } from '@/components/ui/FocusedHeading';
 import { CONTENT_COLUMN } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/scales';
-import { useOverlayFocus } from '@/hooks/use-overlay-focus';
 import type { Pager } from '@/hooks/use-pager';
 
 interface OnboardingPageProps {
@@ -25,7 +25,6 @@ export function OnboardingPage({
   children,
 }: OnboardingPageProps): ReactElement {
   const away = page !== index;
-  const heading = useOverlayFocus(!away);
   const slides = !useReducedMotion();
   const place = useAnimatedStyle(() => {
     const offset = index - position.get();
@@ -37,18 +36,11 @@ export function OnboardingPage({
   return (
     <Animated.View aria-hidden={away} {...{ inert: away }} style={[away && styles.away, place]}>
       <View style={styles.column}>
-        <View
-          ref={heading}
-          accessible
-          role="heading"
-          aria-level={1}
-          {...(Platform.OS === 'web' && { tabIndex: -1 })}
-          style={styles.heading}
-        >
+        <FocusedHeading level={1} shown={!away}>
           <Text variant="title" weight="semibold" align="center">
             {title}
           </Text>
-        </View>
+        </FocusedHeading>
         <Text tone="muted" align="center" style={styles.text}>
           {text}
         </Text>
@@ -61,6 +53,5 @@ export function OnboardingPage({
 const styles = StyleSheet.create({
   away: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
   column: { ...CONTENT_COLUMN, gap: SPACE.sm, paddingTop: SPACE.lg + SPACE.xs, paddingHorizontal: SPACE.lg },
-  heading: { outlineStyle: 'solid', outlineWidth: 0 },
   text: { alignSelf: 'center', maxWidth: 360, marginBottom: SPACE.sm },
 });

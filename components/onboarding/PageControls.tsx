@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { Action } from '@/components/ui/action';
 import { Button } from '@/components/ui/Button';
 import { SPACE, TOUCH_TARGET } from '@/constants/scales';
 import { makeStyles } from '@/hooks/theme-provider';
-import type { Action } from '@/hooks/toast-provider';
 
 interface PageControlsProps {
   page: number;

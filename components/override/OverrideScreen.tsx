@@ -10,7 +10,7 @@ import { SeriousChoice } from '@/components/override/SeriousChoice';
 import { ShiftSwap } from '@/components/override/ShiftSwap';
 import { Footnote } from '@/components/ui/Footnote';
 import { Notice } from '@/components/ui/Notice';
-import { claimsOn } from '@/domain/day/entries';
+import { claimsOn } from '@/domain/day/claims';
 import { usualNote } from '@/domain/day/explain';
 import { overrideDraft } from '@/domain/day/override-draft';
 import { saveOverride } from '@/domain/edits/exceptions';

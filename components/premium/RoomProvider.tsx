@@ -1,5 +1,6 @@
 import { createContext, type ReactElement, type ReactNode, use, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** Heights in points of normal-sized text. */
@@ -37,7 +38,7 @@ export function useRoom(): Room {
   const { top, bottom } = useSafeAreaInsets();
   const height = (use(ScreenHeight) - top - bottom) / useWindowDimensions().fontScale;
   return {
-    sceneHeight: Math.min(SCENE_HEIGHT.max, Math.max(SCENE_HEIGHT.min, height - NEEDED.allWords)),
+    sceneHeight: clamp(height - NEEDED.allWords, SCENE_HEIGHT.min, SCENE_HEIGHT.max),
     roomy: height >= NEEDED.fullLayout,
     fixedFooter: height >= NEEDED.fixedFooter,
   };

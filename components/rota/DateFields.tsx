@@ -3,7 +3,8 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactElement, useState } from 'react';
 
-import { DateField, DatePicker } from '@/components/editor/DateField';
+import { DateField } from '@/components/editor/DateField';
+import { DatePicker } from '@/components/month/DatePicker';
 import { CycleGrid } from '@/components/rota/CycleGrid';
 import { Footnote } from '@/components/ui/Footnote';
 import { Group } from '@/components/ui/Group';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
-import { ruleEditorLink } from '@/components/editor/editor-links';
 import { EditorScreen } from '@/components/editor/EditorScreen';
 import { LapsedScreen } from '@/components/editor/LapsedScreen';
+import { ruleEditorLink } from '@/components/navigation/links';
 import { CycleFields, type Way } from '@/components/rota/CycleFields';
 import { DateFields } from '@/components/rota/DateFields';
 import { FirstStep } from '@/components/rota/FirstStep';
@@ -11,8 +11,8 @@ import { LapsedRota } from '@/components/rota/LapsedRota';
 import { MonthPreview } from '@/components/rota/MonthPreview';
 import { RotaOptions } from '@/components/rota/RotaOptions';
 import { ShiftFields } from '@/components/rota/ShiftFields';
+import type { Action } from '@/components/ui/action';
 import { Button } from '@/components/ui/Button';
-import { Footnote } from '@/components/ui/Footnote';
 import { Notice } from '@/components/ui/Notice';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { ruleName } from '@/domain/describe';
@@ -22,7 +22,6 @@ import { anchorError, askedDate, pickPattern, typingError } from '@/domain/rota/
 import { handOverNote } from '@/domain/rota/wording';
 import { addDays } from '@/domain/time/dates';
 import { formatMonthDay } from '@/domain/time/format';
-import type { Action } from '@/hooks/toast-provider';
 import { useIsPremium, useToday } from '@/hooks/use-app-state';
 import { usePreview } from '@/hooks/use-preview';
 import { useRotaDraft } from '@/hooks/use-rota-draft';

@@ -4,13 +4,12 @@ import type { ReactElement } from 'react';
 import { SnoozeRow } from '@/components/editor/SnoozeRow';
 import { Group } from '@/components/ui/Group';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { holidayRuleIsOn } from '@/domain/rules/draft';
 import { useEngineState } from '@/hooks/engine-provider';
 import type { DraftProps } from '@/hooks/use-rota-draft';
 
 export function RotaOptions({ draft, change }: DraftProps): ReactElement {
-  const hasHolidayRule = useEngineState(({ data }) =>
-    data.rules.some((rule) => rule.kind === 'holiday' && rule.enabled),
-  );
+  const hasHolidayRule = useEngineState(({ data }) => holidayRuleIsOn(data.rules));
   const otherwise = hasHolidayRule
     ? 'Your holiday rule decides them'
     : 'They still ring until you have a holiday rule switched on';

@@ -135,7 +135,6 @@ export function ShiftSheet({ opened, others, onKeep, onRemove, onClose }: ShiftS
       {intro}
       <ConfirmDialog
         visible={leaving}
-        danger
         title="Discard the changes to this shift?"
         message={problem ?? undefined}
         confirmLabel="Discard"

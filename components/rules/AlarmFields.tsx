@@ -2,6 +2,8 @@ import { type ReactElement, useDeferredValue, useMemo } from 'react';
 
 import { AlarmTimeField } from '@/components/editor/AlarmTimeField';
 import { SnoozeRow } from '@/components/editor/SnoozeRow';
+import { NextDates } from '@/components/rules/NextDates';
+import { SeriousDates } from '@/components/rules/SeriousDates';
 import { SeriousSwitch } from '@/components/serious/SeriousSwitch';
 import { Group } from '@/components/ui/Group';
 import type { Reach } from '@/domain/rules/reach';
@@ -13,9 +15,6 @@ import { useAppSettings, useIsPremium } from '@/hooks/use-app-state';
 import { usePreview } from '@/hooks/use-preview';
 import type { RuleDraft } from '@/hooks/use-rule-draft';
 import type { LocalTime } from '@/types/fields';
-
-import { NextDates } from './NextDates';
-import { SeriousDates } from './SeriousDates';
 
 interface AlarmFieldsProps {
   draft: RuleDraft;

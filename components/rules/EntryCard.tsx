@@ -3,7 +3,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sourceEditorLink } from '@/components/editor/editor-links';
+import { DeleteButton } from '@/components/editor/DeleteButton';
+import { sourceEditorLink } from '@/components/navigation/links';
+import { KINDS } from '@/components/rules/kinds';
 import { Badge, SeriousBadge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Switch } from '@/components/ui/Switch';
@@ -12,19 +14,16 @@ import { WeekdayDiscs } from '@/components/ui/WeekdayDiscs';
 import { SPACE } from '@/constants/scales';
 import { ruleName } from '@/domain/describe';
 import { setRuleEnabled } from '@/domain/edits/rules';
-import { deleteEntries, type Entry, entryKey, standingOf } from '@/domain/rules/list';
+import { deleteEntries, type Entry, entryKey, entryStanding } from '@/domain/rules/list';
 import { summarize } from '@/domain/rules/summary';
 import { formatShortDate } from '@/domain/time/format';
 import { useEngineState } from '@/hooks/engine-provider';
 import { useTheme } from '@/hooks/theme-provider';
 import { useLocale, useOutlook, useToday } from '@/hooks/use-app-state';
+import { useKindGate } from '@/hooks/use-kind-gate';
 import { useSave } from '@/hooks/use-save';
 import { regionName } from '@/services/regions';
 import type { Rule } from '@/types/rule';
-
-import { DeleteButton } from '@/components/editor/DeleteButton';
-import { KINDS } from './kinds';
-import { useKindGate } from '@/hooks/use-kind-gate';
 
 function RuleSwitch({ rule }: { rule: Rule }): ReactElement {
   const save = useSave();
@@ -56,7 +55,7 @@ export const EntryCard = memo(function EntryCard({ entry }: { entry: Entry }): R
     hour12,
     regionName: region && regionName(region),
   });
-  const standing = standingOf(entry, entitlement, schedule.zone, today);
+  const standing = entryStanding(entry, entitlement, schedule.zone, today);
   const { state } = standing;
   const active = state === 'on' || state === 'grace';
   const editable = state === 'on' || state === 'off';

@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { EntryCard } from '@/components/rules/EntryCard';
+import { KINDS } from '@/components/rules/kinds';
 import { Button } from '@/components/ui/Button';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import type { Entry, EntryKind } from '@/domain/rules/list';
-
-import { EntryCard } from './EntryCard';
-import { KINDS } from './kinds';
 
 const SHOWN = 3;
 

@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
+import { DeleteButton } from '@/components/editor/DeleteButton';
 import { MissingScreen } from '@/components/navigation/MissingScreen';
+import { EntryCard } from '@/components/rules/EntryCard';
+import { KINDS } from '@/components/rules/kinds';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { goBack } from '@/components/ui/go-back';
 import { Screen } from '@/components/ui/Screen';
 import { SPACE } from '@/constants/scales';
 import { deleteEntries, ENTRY_KINDS, entryKey } from '@/domain/rules/list';
 import { useRuleList } from '@/hooks/use-rule-list';
-
-import { DeleteButton } from '@/components/editor/DeleteButton';
-import { EntryCard } from './EntryCard';
-import { KINDS } from './kinds';
 
 /** All the records of one kind, or all the `past` ones. Only those near the screen are drawn. */
 export function EntryListScreen({ list }: { list: string }): ReactElement {

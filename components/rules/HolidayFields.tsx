@@ -1,21 +1,19 @@
 import { router } from 'expo-router';
-import Globe from 'lucide-react-native/icons/globe';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
+import { RegionRow } from '@/components/region/RegionRow';
 import { CheckRow } from '@/components/ui/CheckRow';
 import { Footnote } from '@/components/ui/Footnote';
 import { Group } from '@/components/ui/Group';
 import { Notice } from '@/components/ui/Notice';
-import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { nextOfEachHoliday } from '@/domain/calendar/coming-holidays';
-import { claimsOn } from '@/domain/day/entries';
+import { rotaIgnoresHolidays } from '@/domain/day/claims';
 import { formatShortDate } from '@/domain/time/format';
 import { useEngineState } from '@/hooks/engine-provider';
 import { useLocale, useOutlook, useToday } from '@/hooks/use-app-state';
 import type { RuleDraft } from '@/hooks/use-rule-draft';
-import { regionName } from '@/services/regions';
 
 const TICK_LIST = 'I work this holiday';
 
@@ -26,20 +24,13 @@ export function HolidayFields({ draft }: { draft: RuleDraft }): ReactElement {
   const table = useEngineState((state) => state.holidays);
   const holidays = useMemo(() => nextOfEachHoliday(table, today), [table, today]);
   const { schedule } = useOutlook();
-  const rotaRings = holidays.some(({ date }) =>
-    claimsOn(schedule.day(date)).some(({ source }) => source.kind === 'rota' && source.rule.ringsOnHolidays),
-  );
+  const rotaRings = holidays.some(({ date }) => rotaIgnoresHolidays(schedule.day(date)));
 
   return (
     <>
       {rotaRings && <Notice text="Your rota is set to ring on holidays, so this rule skips its dates." />}
       <Group>
-        <Row
-          icon={Globe}
-          title="Holiday region"
-          subtitle={region ? regionName(region) : 'Not chosen'}
-          onPress={() => router.navigate('/settings/region')}
-        />
+        <RegionRow region={region} onPress={() => router.navigate('/settings/region')} />
       </Group>
       {holidays.length === 0 ? (
         <Footnote>Sunfetch has no holiday dates here. Choose a region to see its holidays.</Footnote>

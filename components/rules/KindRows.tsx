@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { KINDS } from '@/components/rules/kinds';
 import { PremiumBadge } from '@/components/ui/Badge';
 import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
 import { type EntryKind, needsPremium } from '@/domain/rules/list';
 import { useIsPremium } from '@/hooks/use-app-state';
-
-import { KINDS } from './kinds';
 
 interface KindRowsProps {
   kinds: readonly EntryKind[];

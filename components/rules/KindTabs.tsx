@@ -2,16 +2,15 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { KindRows } from '@/components/rules/KindRows';
+import { useNewEntry } from '@/components/rules/use-new-entry';
 import { Button } from '@/components/ui/Button';
 import { Segmented } from '@/components/ui/Segmented';
 import { Sheet } from '@/components/ui/Sheet';
 import { SPACE } from '@/constants/scales';
 import type { SimpleKind } from '@/domain/rules/draft';
 import { useIsPremium } from '@/hooks/use-app-state';
-
-import { KindRows } from './KindRows';
 import { useKindGate } from '@/hooks/use-kind-gate';
-import { useNewEntry } from './use-new-entry';
 
 interface KindTabsProps {
   value: SimpleKind;

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 
-import { ruleEditorLink } from '@/components/editor/editor-links';
+import { ruleEditorLink } from '@/components/navigation/links';
 import { Footnote } from '@/components/ui/Footnote';
 import { Notice } from '@/components/ui/Notice';
 import { sourcePhrase } from '@/domain/day/explain';

@@ -2,8 +2,14 @@ import { router } from 'expo-router';
 import Power from 'lucide-react-native/icons/power';
 import { type ReactElement, useState } from 'react';
 
-import { ruleEditorLink } from '@/components/editor/editor-links';
 import { EditorScreen } from '@/components/editor/EditorScreen';
+import { ruleEditorLink } from '@/components/navigation/links';
+import { AlarmFields } from '@/components/rules/AlarmFields';
+import { DayFields } from '@/components/rules/DayFields';
+import { HolidayFields } from '@/components/rules/HolidayFields';
+import { KINDS } from '@/components/rules/kinds';
+import { KindTabs } from '@/components/rules/KindTabs';
+import type { Action } from '@/components/ui/action';
 import { Group } from '@/components/ui/Group';
 import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -15,14 +21,7 @@ import { sameDays } from '@/domain/rules/draft';
 import { needsPremium } from '@/domain/rules/list';
 import { weekdayName } from '@/domain/time/format';
 import { useEngineState } from '@/hooks/engine-provider';
-import type { Action } from '@/hooks/toast-provider';
 import { type RuleSubject, useRuleDraft } from '@/hooks/use-rule-draft';
-
-import { AlarmFields } from './AlarmFields';
-import { DayFields } from './DayFields';
-import { HolidayFields } from './HolidayFields';
-import { KINDS } from './kinds';
-import { KindTabs } from './KindTabs';
 
 const AFTER_DELETING = {
   weekday: 'Its days will be OFF, unless another rule covers them.',

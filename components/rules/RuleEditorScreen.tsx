@@ -2,12 +2,11 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import * as v from 'valibot';
 
-import { MissingScreen } from '@/components/navigation/MissingScreen';
+import { MissingRecord } from '@/components/navigation/MissingRecord';
+import { RuleEditor } from '@/components/rules/RuleEditor';
 import { useEngine } from '@/hooks/engine-provider';
 import type { RuleSubject } from '@/hooks/use-rule-draft';
 import type { Rule } from '@/types/rule';
-
-import { RuleEditor } from './RuleEditor';
 
 const LinkSchema = v.object({
   id: v.string(),
@@ -31,14 +30,7 @@ function LinkedRule({ params }: { params: unknown }): ReactElement {
   const { store } = useEngine();
   // Read once, so that a deleted rule stays on screen while its editor closes.
   const [subject] = useState(() => subjectOf(params, store.getState().data.rules));
-  return subject ? (
-    <RuleEditor subject={subject} />
-  ) : (
-    <MissingScreen
-      title="That rule isn't here"
-      text="It may have been deleted, or the link is wrong. Your alarms have not changed."
-    />
-  );
+  return subject ? <RuleEditor subject={subject} /> : <MissingRecord noun="rule" />;
 }
 
 export function RuleEditorScreen(): ReactElement {

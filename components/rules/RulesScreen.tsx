@@ -1,21 +1,21 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { EntryGroup } from '@/components/rules/EntryGroup';
+import { KindRows } from '@/components/rules/KindRows';
+import { Starters } from '@/components/rules/Starters';
+import { useNewEntry } from '@/components/rules/use-new-entry';
+import { WeekStrip } from '@/components/rules/WeekStrip';
 import { Button } from '@/components/ui/Button';
 import { Footnote } from '@/components/ui/Footnote';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { claimsOn } from '@/domain/day/claims';
 import { ENTRY_KINDS, needsPremium } from '@/domain/rules/list';
 import { useIsPremium, useOutlook, useToday } from '@/hooks/use-app-state';
 import { usePremiumGate } from '@/hooks/use-premium-gate';
 import { useRuleList } from '@/hooks/use-rule-list';
-
-import { EntryGroup } from './EntryGroup';
-import { KindRows } from './KindRows';
-import { Starters } from './Starters';
-import { useNewEntry } from './use-new-entry';
-import { WeekStrip } from './WeekStrip';
 
 /** Most wanted first. A weekday rule needs no row: the week and the add button both make one. */
 const OTHER_KINDS = ['holiday', 'rota', 'nthWeek', 'timeOff', 'override', 'extra'] as const;
@@ -25,9 +25,8 @@ export function RulesScreen(): ReactElement {
   const premium = useIsPremium();
   const gate = usePremiumGate();
   const { add, datePicker } = useNewEntry(router.navigate);
-  const { winner, outranked } = useOutlook().schedule.day(useToday());
-
-  const onRota = [winner, ...outranked].some((claim) => claim?.source.kind === 'rota');
+  const day = useOutlook().schedule.day(useToday());
+  const onRota = claimsOn(day).some(({ source }) => source.kind === 'rota');
   const used = ENTRY_KINDS.filter((kind) => current.some((entry) => entry.kind === kind));
   const unused = OTHER_KINDS.filter((kind) => !used.includes(kind));
   const lapsedKind = !premium && used.find(needsPremium);

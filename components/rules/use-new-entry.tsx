@@ -1,13 +1,13 @@
 import type { Href } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { DatePicker } from '@/components/editor/DateField';
+import { DatePicker } from '@/components/month/DatePicker';
+import { overrideLink } from '@/components/navigation/links';
 import { Sheet } from '@/components/ui/Sheet';
 import type { EntryKind } from '@/domain/rules/list';
 import { useToday } from '@/hooks/use-app-state';
-import type { LocalDate } from '@/types/fields';
-
 import { useKindGate } from '@/hooks/use-kind-gate';
+import type { LocalDate } from '@/types/fields';
 
 const EDITORS: Record<Exclude<EntryKind, 'override'>, Href> = {
   weekday: '/rule/new',
@@ -32,7 +32,7 @@ export function useNewEntry(go: (editor: Href) => void): NewEntry {
 
   function override(date: LocalDate): void {
     setPickingDate(false);
-    go({ pathname: '/override/[date]', params: { date } });
+    go(overrideLink(date));
   }
 
   return {

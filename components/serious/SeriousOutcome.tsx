@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { HollowPaw } from '@/components/art/HollowPaw';
-import { sourceEditorLink } from '@/components/editor/editor-links';
-import { dayLink } from '@/components/navigation/links';
+import { dayLink, sourceEditorLink } from '@/components/navigation/links';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { Outlook } from '@/domain/outlook';

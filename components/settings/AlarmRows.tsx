@@ -14,7 +14,7 @@ import { useLocale } from '@/hooks/use-app-state';
 import { useSettingsForm } from '@/hooks/use-settings-form';
 
 export function AlarmRows(): ReactElement {
-  const { settings, change, step } = useSettingsForm();
+  const { settings, change } = useSettingsForm();
   const { region } = useLocale();
   return (
     <>
@@ -36,8 +36,8 @@ export function AlarmRows(): ReactElement {
           title="Default snooze"
           value={{ snoozeMinutes: settings.defaultSnoozeMinutes, snoozeCount: settings.defaultSnoozeCount }}
           onChange={({ snoozeMinutes, snoozeCount }) => {
-            step('defaultSnoozeMinutes', snoozeMinutes);
-            step('defaultSnoozeCount', snoozeCount);
+            if (snoozeMinutes !== undefined) change({ defaultSnoozeMinutes: snoozeMinutes });
+            if (snoozeCount !== undefined) change({ defaultSnoozeCount: snoozeCount });
           }}
         />
       </Group>

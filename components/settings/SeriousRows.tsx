@@ -9,7 +9,7 @@ import { REPEAT_MINUTES, STEP_GOAL } from '@/constants/limits';
 import { useSettingsForm } from '@/hooks/use-settings-form';
 
 export function SeriousRows(): ReactElement {
-  const { settings, step } = useSettingsForm();
+  const { settings, change } = useSettingsForm();
   const { stepGoal, repeatMinutes } = settings;
   return (
     <>
@@ -23,7 +23,7 @@ export function SeriousRows(): ReactElement {
           step={50}
           slider
           value={stepGoal}
-          onChange={(steps) => step('stepGoal', steps)}
+          onChange={(steps) => change({ stepGoal: steps })}
         />
         <Stepper
           icon={BellRing}
@@ -33,7 +33,7 @@ export function SeriousRows(): ReactElement {
           max={REPEAT_MINUTES.max}
           value={repeatMinutes}
           format={(minutes) => `${minutes} min`}
-          onChange={(minutes) => step('repeatMinutes', minutes)}
+          onChange={(minutes) => change({ repeatMinutes: minutes })}
         />
       </Group>
       <Footnote>{`It rings every ${repeatMinutes} min until you've walked ${stepGoal} steps.`}</Footnote>

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { alarmLabel } from '@/domain/describe';
+import { alarmLabel, describeAlarm } from '@/domain/describe';
 import type { DayAlarm } from '@/domain/resolution/resolve-day';
-import { describeAlarm } from '@/domain/time-off/range';
 import { useTheme } from '@/hooks/theme-provider';
 import { useLocale, useToday } from '@/hooks/use-app-state';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { DatePicker } from '@/components/editor/DateField';
+import { DatePicker } from '@/components/month/DatePicker';
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { Footnote } from '@/components/ui/Footnote';
 import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
-import { alarmLabel } from '@/domain/describe';
+import { alarmLabel, describeAlarm } from '@/domain/describe';
 import type { Schedule } from '@/domain/resolution/schedule';
 import { countOf } from '@/domain/time/format';
-import { type DateRange, describeAlarm, lengthOf, stillRinging } from '@/domain/time-off/range';
+import { type DateRange, lengthOf, stillRinging } from '@/domain/time-off/range';
 import { useEngineState } from '@/hooks/engine-provider';
 import { useLocale, useToday } from '@/hooks/use-app-state';
 

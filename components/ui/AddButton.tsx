@@ -1,11 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
+import type { Action } from '@/components/ui/action';
 import { Icon } from '@/components/ui/Icon';
 import { circle } from '@/components/ui/layout';
 import { Touchable } from '@/components/ui/Touchable';
 import { makeStyles } from '@/hooks/theme-provider';
-import type { Action } from '@/hooks/toast-provider';
 
 /** The central round add button. A screen draws it for its `add` action. */
 export function AddButton({ label, onPress }: Action): ReactElement {

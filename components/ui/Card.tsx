@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { DefaultTone } from '@/components/ui/Text';
@@ -10,7 +10,6 @@ import { makeStyles } from '@/hooks/theme-provider';
 
 interface CardProps {
   children: ReactNode;
-  variant?: 'outlined' | 'plain';
   /** The colour of a bar down the leading edge. */
   bar?: string;
   onPress?: () => void;
@@ -21,20 +20,17 @@ interface CardProps {
   trailing?: ReactNode;
   /** Greys the card without fading its text. */
   inactive?: boolean;
-  style?: StyleProp<ViewStyle>;
   testID?: string;
 }
 
 export function Card({
   children,
-  variant = 'outlined',
   bar,
   onPress,
   label,
   chevron = false,
   trailing,
   inactive = false,
-  style,
   testID,
 }: CardProps): ReactElement {
   const styles = useStyles();
@@ -47,10 +43,7 @@ export function Card({
   );
 
   return (
-    <View
-      testID={testID}
-      style={[styles.card, variant === 'outlined' && styles.outlined, inactive && styles.inactive, style]}
-    >
+    <View testID={testID} style={[styles.card, inactive && styles.inactive]}>
       {onPress ? (
         <Touchable aria-label={label} onPress={onPress} style={styles.main}>
           {content}
@@ -64,8 +57,13 @@ export function Card({
 }
 
 const useStyles = makeStyles((colors) => ({
-  card: { flexDirection: 'row', borderRadius: RADIUS.md, backgroundColor: colors.surfaceContainerLow },
-  outlined: { borderWidth: 1, borderColor: colors.outlineVariant },
+  card: {
+    flexDirection: 'row',
+    borderWidth: 1,
+    borderColor: colors.outlineVariant,
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.surfaceContainerLow,
+  },
   inactive: { backgroundColor: 'transparent' },
   main: {
     flex: 1,

@@ -11,13 +11,7 @@ interface CheckRowProps extends RowContentProps {
 
 export function CheckRow({ checked, onChange, ...content }: CheckRowProps): ReactElement {
   return (
-    <Touchable
-      role="checkbox"
-      aria-checked={checked}
-      disabled={content.disabled}
-      onPress={() => onChange(!checked)}
-      style={ROW}
-    >
+    <Touchable role="checkbox" aria-checked={checked} onPress={() => onChange(!checked)} style={ROW}>
       <RowContent {...content} />
       <CheckMark square checked={checked} />
     </Touchable>

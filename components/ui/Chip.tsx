@@ -1,20 +1,18 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import type { Glyph } from '@/components/ui/Icon';
 import type { TouchableProps } from '@/components/ui/Touchable';
 
 interface ChipProps extends Omit<TouchableProps, 'children'> {
   label: string;
-  icon?: Glyph;
-  /** Makes the chip a radio button; add `role="checkbox"` where several can be chosen. */
-  selected?: boolean;
+  selected: boolean;
 }
 
+/** A radio button. Add `role="checkbox"` where several can be chosen. */
 export function Chip({ selected, ...props }: ChipProps): ReactElement {
   return (
     <Button
-      role={selected === undefined ? 'button' : 'radio'}
+      role="radio"
       aria-checked={selected}
       size="small"
       variant={selected ? 'filled' : 'neutral'}

@@ -8,18 +8,14 @@ interface ConfirmDialogProps extends Omit<OverlayProps, 'onClose'> {
   message?: string;
   confirmLabel: string;
   cancelLabel?: string;
-  /** For an action that loses something. */
-  danger?: boolean;
-  busy?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 }
 
+/** The question before something is deleted or discarded. */
 export function ConfirmDialog({
   confirmLabel,
   cancelLabel = 'Cancel',
-  danger = false,
-  busy,
   onConfirm,
   onCancel,
   ...dialog
@@ -30,12 +26,7 @@ export function ConfirmDialog({
       onClose={onCancel}
       actions={
         <>
-          <Button
-            label={confirmLabel}
-            variant={danger ? 'danger' : 'filled'}
-            busy={busy}
-            onPress={onConfirm}
-          />
+          <Button label={confirmLabel} variant="danger" onPress={onConfirm} />
           <Button label={cancelLabel} variant="neutral" onPress={onCancel} />
         </>
       }

@@ -13,15 +13,14 @@ interface DiscProps {
   label: string;
   selected: boolean;
   onPress: () => void;
-  role?: 'checkbox' | 'radio';
-  disabled?: boolean;
+  role: 'checkbox' | 'radio';
 }
 
 /** A selectable disc. Discs in a row share its width. */
-export function Disc({ text, label, selected, role = 'checkbox', ...props }: DiscProps): ReactElement {
+export function Disc({ text, label, selected, role, onPress }: DiscProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable role={role} aria-label={label} aria-checked={selected} {...props} style={styles.target}>
+    <Touchable role={role} aria-label={label} aria-checked={selected} onPress={onPress} style={styles.target}>
       <View style={[styles.disc, selected && styles.selected]}>
         <Text
           weight={selected ? 'bold' : 'medium'}

@@ -1,34 +1,27 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Pup, type PupPose } from '@/components/art/Pup';
+import { Pup } from '@/components/art/Pup';
+import type { Action } from '@/components/ui/action';
 import { Button } from '@/components/ui/Button';
 import { circle } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/scales';
 import { makeStyles } from '@/hooks/theme-provider';
-import type { Action } from '@/hooks/toast-provider';
 
 interface EmptyStateProps {
   title: string;
   text: string;
   action?: Action;
-  pose?: PupPose;
   children?: ReactNode;
 }
 
-export function EmptyState({
-  title,
-  text,
-  action,
-  pose = 'sleeping',
-  children,
-}: EmptyStateProps): ReactElement {
+export function EmptyState({ title, text, action, children }: EmptyStateProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.state}>
       <View style={styles.picture}>
-        <Pup pose={pose} size={124} />
+        <Pup pose="sleeping" size={124} />
       </View>
       <Text heading={2} variant="subhead" align="center">
         {title}

@@ -6,14 +6,14 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type Glyph } from '@/components/ui/Icon';
+import type { Action } from '@/components/ui/action';
+import { type Glyph, Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { TINTS } from '@/components/ui/tints';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/scales';
 import { useTheme } from '@/hooks/theme-provider';
-import type { Action } from '@/hooks/toast-provider';
 import { useAnnouncement } from '@/hooks/use-announcement';
 
 const KINDS = {

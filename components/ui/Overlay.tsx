@@ -1,15 +1,15 @@
 import { useIsFocused } from 'expo-router';
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { Platform, Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
+import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
+import { Pressable, type StyleProp, View, type ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FocusedHeading } from '@/components/ui/FocusedHeading';
 import { FADE_IN, useRise } from '@/components/ui/motion';
 import { Portal } from '@/components/ui/OverlayHost';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/scales';
 import { makeStyles, ThemeProvider, useTheme } from '@/hooks/theme-provider';
-import { useOverlayFocus } from '@/hooks/use-overlay-focus';
 
 export interface OverlayProps {
   visible: boolean;
@@ -72,19 +72,11 @@ export function Overlay({
 
 /** An overlay's heading, which takes the focus when it opens. */
 export function OverlayTitle({ children }: { children: string }): ReactElement {
-  const styles = useStyles();
-  const ref = useOverlayFocus(useContext(Shown));
+  const shown = useContext(Shown);
   return (
-    <View
-      ref={ref}
-      accessible
-      role="heading"
-      aria-level={2}
-      {...(Platform.OS === 'web' && { tabIndex: -1 })}
-      style={styles.title}
-    >
+    <FocusedHeading level={2} shown={shown}>
       <Text variant="headline">{children}</Text>
-    </View>
+    </FocusedHeading>
   );
 }
 
@@ -97,5 +89,4 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.raisedSurface,
     boxShadow: `0 0 0 1px ${colors.outlineVariant}`,
   },
-  title: { flexShrink: 1, outlineStyle: 'solid', outlineWidth: 0 },
 }));

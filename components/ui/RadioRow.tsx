@@ -12,7 +12,7 @@ interface RadioRowProps extends RowContentProps {
 /** One of several choices. Put them in a `Group` with a `radioLabel`. */
 export function RadioRow({ selected, onPress, ...content }: RadioRowProps): ReactElement {
   return (
-    <Touchable role="radio" aria-checked={selected} disabled={content.disabled} onPress={onPress} style={ROW}>
+    <Touchable role="radio" aria-checked={selected} onPress={onPress} style={ROW}>
       <RowContent {...content} />
       <CheckMark checked={selected} />
     </Touchable>

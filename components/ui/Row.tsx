@@ -13,6 +13,7 @@ interface RowProps extends RowContentProps {
   trailing?: ReactNode;
   /** By default a pressable row has one, unless a badge or a control takes its place. */
   chevron?: boolean;
+  disabled?: boolean;
   testID?: string;
 }
 

@@ -25,7 +25,6 @@ export interface RowContentProps {
   value?: string;
   /** Something to read, not to press. It becomes part of the row's name. */
   badge?: ReactNode;
-  disabled?: boolean;
 }
 
 /** What every kind of row shows. The title comes first, so a row's spoken name begins with it. */
@@ -37,7 +36,7 @@ export function RowContent({
   value,
   badge,
   disabled,
-}: RowContentProps): ReactElement {
+}: RowContentProps & { disabled?: boolean }): ReactElement {
   return (
     <>
       {icon && <IconDisc icon={icon} tint={disabled ? 'neutral' : tint} />}

@@ -1,8 +1,9 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { Action } from '@/components/ui/action';
 import { AddButton } from '@/components/ui/AddButton';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { CONTENT_COLUMN } from '@/components/ui/layout';
@@ -10,7 +11,6 @@ import { ScreenHeader, type ScreenHeaderProps } from '@/components/ui/ScreenHead
 import { ThemedStatusBar } from '@/components/ui/ThemedStatusBar';
 import { SPACE } from '@/constants/scales';
 import { makeStyles } from '@/hooks/theme-provider';
-import type { Action } from '@/hooks/toast-provider';
 
 /** Lets the last item scroll clear of the add button. */
 const ADD_CLEARANCE = 96;

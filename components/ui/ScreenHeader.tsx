@@ -12,7 +12,7 @@ const LEADING = { back: { icon: ArrowLeft, label: 'Back' }, close: { icon: X, la
 
 export interface ScreenHeaderProps {
   title?: string;
-  leading?: keyof typeof LEADING | 'none';
+  leading?: keyof typeof LEADING;
   /** What the leading button does, in place of going back. */
   onBack?: () => void;
   trailing?: ReactNode;
@@ -27,7 +27,7 @@ export function ScreenHeader({
   return (
     <View style={styles.header}>
       <View style={styles.side}>
-        {leading !== 'none' && <IconButton {...LEADING[leading]} onPress={onBack} />}
+        <IconButton {...LEADING[leading]} onPress={onBack} />
       </View>
       <Text heading={1} variant="headline" align="center" style={styles.title}>
         {title}

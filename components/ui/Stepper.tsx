@@ -1,8 +1,9 @@
 import Slider from '@react-native-community/slider';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { ROW, RowContent, type RowContentProps } from '@/components/ui/RowContent';
@@ -11,7 +12,7 @@ import { SPACE, TOUCH_TARGET } from '@/constants/scales';
 import { useTheme } from '@/hooks/theme-provider';
 import { useAnnouncement } from '@/hooks/use-announcement';
 
-interface StepperProps extends Pick<RowContentProps, 'title' | 'subtitle' | 'icon' | 'tint'> {
+interface StepperProps extends Pick<RowContentProps, 'title' | 'icon' | 'tint'> {
   value: number;
   onChange: (value: number) => void;
   min: number;
@@ -37,9 +38,15 @@ export function Stepper({
   const [dragged, setDragged] = useState<number | null>(null);
   const [spoken, setSpoken] = useState<string>();
   useAnnouncement(spoken);
+  // On a busy phone several taps arrive before `value` has caught up.
+  const latest = useRef(value);
+  useLayoutEffect(() => {
+    latest.current = value;
+  });
 
   function change(wanted: number): void {
-    const next = Math.min(max, Math.max(min, wanted));
+    const next = clamp(wanted, min, max);
+    latest.current = next;
     setDragged(null);
     setSpoken(format(next));
     onChange(next);
@@ -57,7 +64,7 @@ export function Stepper({
             label={`Decrease ${content.title}`}
             variant="tonal"
             disabled={value <= min}
-            onPress={() => change(value - step)}
+            onPress={() => change(latest.current - step)}
           />
           <View accessible aria-live="polite" style={styles.value}>
             <Text weight="semibold" align="center">
@@ -69,7 +76,7 @@ export function Stepper({
             label={`Increase ${content.title}`}
             variant="tonal"
             disabled={value >= max}
-            onPress={() => change(value + step)}
+            onPress={() => change(latest.current + step)}
           />
         </View>
       </View>

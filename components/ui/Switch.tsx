@@ -14,17 +14,15 @@ interface SwitchProps {
   showLabel?: boolean;
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
-export function Switch({ label, showLabel = false, value, onChange, disabled }: SwitchProps): ReactElement {
+export function Switch({ label, showLabel = false, value, onChange }: SwitchProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
       role="switch"
       aria-label={label}
       aria-checked={value}
-      disabled={disabled}
       onPress={() => onChange(!value)}
       style={styles.target}
     >
@@ -33,17 +31,17 @@ export function Switch({ label, showLabel = false, value, onChange, disabled }: 
           {label}
         </Text>
       )}
-      <SwitchTrack value={value} disabled={disabled} />
+      <SwitchTrack value={value} />
     </Touchable>
   );
 }
 
 /** The picture of a switch, for a control that takes the press itself. */
-export function SwitchTrack({ value, disabled }: Pick<SwitchProps, 'value' | 'disabled'>): ReactElement {
+export function SwitchTrack({ value }: { value: boolean }): ReactElement {
   const styles = useStyles();
   const transitionDuration = useReducedMotion() ? 0 : MOTION_MS;
   return (
-    <View style={[styles.track, value && styles.trackOn, disabled && styles.disabled]}>
+    <View style={[styles.track, value && styles.trackOn]}>
       <Animated.View
         style={{
           transform: [{ translateX: value ? 21 : 1 }, { scale: value ? 1 : 0.75 }],
@@ -78,5 +76,4 @@ const useStyles = makeStyles((colors) => ({
   trackOn: { borderColor: colors.primary, backgroundColor: colors.primary },
   thumb: { ...circle(22), backgroundColor: colors.outline },
   thumbOn: { backgroundColor: colors.onPrimary },
-  disabled: { opacity: 0.38 },
 }));

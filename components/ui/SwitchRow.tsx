@@ -12,15 +12,9 @@ interface SwitchRowProps extends Omit<RowContentProps, 'value'> {
 /** The whole row is the switch. */
 export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): ReactElement {
   return (
-    <Touchable
-      role="switch"
-      aria-checked={value}
-      disabled={content.disabled}
-      onPress={() => onChange(!value)}
-      style={ROW}
-    >
+    <Touchable role="switch" aria-checked={value} onPress={() => onChange(!value)} style={ROW}>
       <RowContent {...content} />
-      <SwitchTrack value={value} disabled={content.disabled} />
+      <SwitchTrack value={value} />
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
-import { useId, type ReactElement, type Ref } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { type ReactElement, useId } from 'react';
+import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 
 import { FieldError } from '@/components/ui/FieldError';
 import { Text } from '@/components/ui/Text';
@@ -12,7 +12,6 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   hint?: string;
   error?: string | null;
   style?: StyleProp<ViewStyle>;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({ label, hint, error, style, ...props }: TextFieldProps): ReactElement {

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,13 +7,12 @@ import { useStore } from 'zustand';
 import { CONTENT_COLUMN } from '@/components/ui/layout';
 import { useRise } from '@/components/ui/motion';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/scales';
+import { RADIUS, SPACE } from '@/constants/scales';
 import { makeStyles } from '@/hooks/theme-provider';
 import { useToast } from '@/hooks/toast-provider';
 import { useAnnouncement } from '@/hooks/use-announcement';
 
-const SHOWN_MS = { plain: 4000, withAction: 10_000, perCharacter: 70 };
+const SHOWN_MS = { least: 4000, perCharacter: 70 };
 
 /** Shows the toast above the screen's bottom bar. Where it cannot tell what is at the bottom, it uses the top. */
 export function ToastHost({ overOverlay }: { overOverlay: boolean }): ReactElement {
@@ -22,15 +21,13 @@ export function ToastHost({ overOverlay }: { overOverlay: boolean }): ReactEleme
   const rise = useRise();
   const { store, dismiss } = useToast();
   const { toast, bottomBar } = useStore(store);
-  const action = toast?.action;
   const place =
     bottomBar && !overOverlay ? { bottom: bottomBar.height + SPACE.sm } : { top: insets.top + SPACE.sm };
   useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (!toast) return;
-    const least = toast.action ? SHOWN_MS.withAction : SHOWN_MS.plain;
-    const timer = setTimeout(dismiss, Math.max(least, toast.message.length * SHOWN_MS.perCharacter));
+    const timer = setTimeout(dismiss, Math.max(SHOWN_MS.least, toast.message.length * SHOWN_MS.perCharacter));
     return () => clearTimeout(timer);
   }, [toast, dismiss]);
 
@@ -38,47 +35,24 @@ export function ToastHost({ overOverlay }: { overOverlay: boolean }): ReactEleme
     <View role="status" aria-live="polite" collapsable={false} style={[styles.region, place]}>
       {toast && (
         <Animated.View key={toast.message} testID="toast" style={[styles.toast, rise]}>
-          <View style={styles.message}>
-            <Text variant="detail" weight="medium" tone="onInverseSurface">
-              {toast.message}
-            </Text>
-          </View>
-          {action && (
-            <Touchable
-              onPress={() => {
-                dismiss();
-                action.onPress();
-              }}
-              style={styles.action}
-            >
-              <Text variant="label" weight="bold" tone="inversePrimary">
-                {action.label}
-              </Text>
-            </Touchable>
-          )}
+          <Text variant="detail" weight="medium" tone="onInverseSurface">
+            {toast.message}
+          </Text>
         </Animated.View>
       )}
     </View>
   );
 }
 
-// Only the action takes touches, so a toast never blocks what is under it.
+// A toast takes no touches, so it never blocks what is under it.
 const useStyles = makeStyles((colors) => ({
-  region: { position: 'absolute', left: SPACE.lg, right: SPACE.lg, pointerEvents: 'box-none' },
+  region: { position: 'absolute', left: SPACE.lg, right: SPACE.lg, pointerEvents: 'none' },
   toast: {
     ...CONTENT_COLUMN,
-    flexDirection: 'row',
+    paddingVertical: SPACE.inset,
+    paddingHorizontal: SPACE.lg,
     borderRadius: RADIUS.md,
     backgroundColor: colors.inverseSurface,
     boxShadow: '0 4px 12px rgba(0, 0, 0, 0.2)',
-    pointerEvents: 'box-none',
-  },
-  message: { flex: 1, paddingVertical: SPACE.inset, paddingHorizontal: SPACE.lg, pointerEvents: 'none' },
-  action: {
-    justifyContent: 'center',
-    maxWidth: '45%',
-    minHeight: TOUCH_TARGET,
-    paddingHorizontal: SPACE.lg,
-    borderRadius: RADIUS.md,
   },
 }));

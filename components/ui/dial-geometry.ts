@@ -1,5 +1,6 @@
 import type { Point } from '@/constants/artwork';
 import { TOUCH_TARGET } from '@/constants/scales';
+import { twoDigits } from '@/domain/time/dates';
 
 /** What a dial sets. Its values are 0 to 11, 0 to 23 (12 and up on an inner ring) or 0 to 59. */
 export type DialFace = 'hours12' | 'hours24' | 'minutes';
@@ -16,7 +17,7 @@ export function dialMarks(face: DialFace): DialMark[] {
   return Array.from({ length: face === 'hours24' ? 24 : 12 }, (_, index) => {
     if (face === 'minutes') {
       const value = index * 5;
-      return { value, text: String(value).padStart(2, '0'), label: `${value} minutes` };
+      return { value, text: twoDigits(value), label: `${value} minutes` };
     }
     const hour = face === 'hours12' && index === 0 ? 12 : index;
     return { value: index, text: hour === 0 ? '00' : String(hour), label: `${hour} o'clock` };

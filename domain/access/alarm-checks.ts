@@ -1,8 +1,9 @@
 import type { AlarmAccess } from '@/types/access';
 import type { LocalDate } from '@/types/fields';
 
-import { sortedBy } from '@/domain/lists';
-import { formatShortDate } from '@/domain/time/format';
+import { sortedBy } from '../lists';
+import { formatShortDate } from '../time/format';
+import { canDeliver } from './can-deliver';
 
 export type CheckTopic = keyof AlarmAccess | 'scheduling';
 
@@ -72,8 +73,7 @@ function exactAlarms({ access }: CheckInput): AlarmCheck | null {
 }
 
 function scheduling({ coverage, access, today }: CheckInput): AlarmCheck | null {
-  // Without this access the phone lists alarms that it will never deliver.
-  if (!coverage || access.notifications !== 'granted' || access.exactAlarms === false) return null;
+  if (!coverage || !canDeliver(access)) return null;
   if (coverage.failed) {
     const detail = 'Your phone refused some changes, so it may not ring as the calendar shows.';
     return blocker('scheduling', "Some alarms aren't scheduled", detail, 'Schedule again');

@@ -1,7 +1,7 @@
 import type { LocalDate } from '@/types/fields';
 import type { Holiday, HolidayTable } from '@/types/holiday';
 
-import { yearOf } from '@/domain/time/dates';
+import { yearOf } from '../time/dates';
 
 /** From today to the end of next year, so that even a holiday that moves comes round once. */
 export function comingHolidays(table: HolidayTable, today: LocalDate): Holiday[] {

@@ -3,12 +3,13 @@ import type { Ring } from '@/types/ring';
 import type { Locale } from '@/types/settings';
 import type { RingRecords } from '@/types/stored-data';
 
-import { sortedBy } from '@/domain/lists';
-import { type Outlook, ringsAsSerious } from '@/domain/outlook';
-import type { DayAlarm } from '@/domain/resolution/resolve-day';
-import { canSkip } from '@/domain/rings/actions';
-import { skippedAhead } from '@/domain/rings/skipped';
-import { formatRelativeDate, formatShortDate, formatTime, formatWait } from '@/domain/time/format';
+import { describeAlarm } from '../describe';
+import { sortedBy } from '../lists';
+import { type Outlook, ringsAsSerious } from '../outlook';
+import type { DayAlarm } from '../resolution/resolve-day';
+import { canSkip } from '../rings/actions';
+import { skippedAhead } from '../rings/skipped';
+import { formatRelativeDate, formatWait } from '../time/format';
 
 interface ComingUpInput {
   now: Instant;
@@ -47,7 +48,7 @@ export function comingUp({ now, today, next, outlook, locale, data }: ComingUpIn
   function countdownTo(at: Instant, heading: string, date: LocalDate, serious: boolean): Countdown {
     const time = outlook.schedule.zone.timeAt(at);
     const wait = `in ${formatWait(at - now)}`;
-    const when = `${formatShortDate(date, today)} at ${formatTime(time, locale.hour12)}`;
+    const when = describeAlarm({ date, time }, today, locale.hour12);
     return {
       heading,
       date,

@@ -2,14 +2,15 @@ import type { ShiftColorName } from '@/constants/colors';
 import type { LocalDate, LocalMonth } from '@/types/fields';
 import type { Shift } from '@/types/rule';
 
-import { shiftName } from '@/domain/describe';
-import type { Outlook } from '@/domain/outlook';
-import type { Source } from '@/domain/resolution/claim';
-import type { ResolvedDay } from '@/domain/resolution/resolve-day';
-import { isSkipped } from '@/domain/rings/skipped';
-import { shiftColorName } from '@/domain/rota/shift-color';
-import { datesIn, dayOfMonth, weekdayOf } from '@/domain/time/dates';
-import { countOf, formatCellTime, formatTime, monthName, weekdayName } from '@/domain/time/format';
+import { shiftFrom } from '../day/claims';
+import { shiftName } from '../describe';
+import type { Outlook } from '../outlook';
+import type { Source } from '../resolution/claim';
+import type { ResolvedDay } from '../resolution/resolve-day';
+import { isSkipped } from '../rings/skipped';
+import { shiftColorName } from '../rota/shift-color';
+import { datesIn, dayOfMonth, weekdayOf } from '../time/dates';
+import { countOf, formatCellTime, formatTime, monthName, weekdayName } from '../time/format';
 
 /** What a calendar cell shows. Plain values only, so that a cell is drawn again only when one of them changes. */
 export interface DaySummary {
@@ -37,10 +38,6 @@ function pawOn({ forecast }: Outlook, { date, serious }: ResolvedDay): DaySummar
   return status && (status.rings ? 'solid' : 'hollow');
 }
 
-function shiftOn({ winner }: ResolvedDay): Shift | null {
-  return winner && 'shift' in winner.source ? winner.source.shift : null;
-}
-
 export function summarizeDay(
   outlook: Outlook,
   date: LocalDate,
@@ -50,7 +47,7 @@ export function summarizeDay(
   const day = outlook.schedule.day(date);
   const { main, alarms, winner, holiday } = day;
   const source = winner?.source;
-  const shift = shiftOn(day);
+  const shift = shiftFrom(source);
   const paw = pawOn(outlook, day);
   const skipped = main !== null && isSkipped(outlook, main);
   const extras = alarms.filter((alarm) => alarm !== main && !isSkipped(outlook, alarm)).length;
@@ -88,6 +85,6 @@ export function rareMarksIn(outlook: Outlook, month: LocalMonth): { hollowPaw: b
   const days = datesIn(month).map(outlook.schedule.day);
   return {
     hollowPaw: days.some((day) => pawOn(outlook, day) === 'hollow'),
-    shifts: [...new Set(days.flatMap((day) => shiftOn(day) ?? []))],
+    shifts: [...new Set(days.flatMap((day) => shiftFrom(day.winner?.source) ?? []))],
   };
 }

@@ -1,7 +1,7 @@
 import { CALENDAR_YEARS } from '@/constants/limits';
 import type { LocalDate, LocalMonth } from '@/types/fields';
 
-import { addMonths, datesIn, monthIndexOf, weekdayOf, yearOf } from '@/domain/time/dates';
+import { addMonths, datesIn, monthIndexOf, weekdayOf, yearOf } from '../time/dates';
 
 /** The calendar's months are pages, numbered from 0. */
 export const LAST_PAGE = (CALENDAR_YEARS.max - CALENDAR_YEARS.min) * 12 + 11;

@@ -2,7 +2,7 @@ import type { LocalTime } from '@/types/fields';
 import type { Ring } from '@/types/ring';
 
 import { sortedBy } from '../lists';
-import type { Claim, Source } from '../resolution/claim';
+import type { Source } from '../resolution/claim';
 import type { DayAlarm, ResolvedDay } from '../resolution/resolve-day';
 import type { ScheduleInput } from '../resolution/rule-book';
 import { createSchedule } from '../resolution/schedule';
@@ -37,11 +37,6 @@ export function dayEntries(
     return (alarm ? entriesOf(alarm) : [null]).map((plan) => ({ ring, plan }));
   });
   return { recorded, planned: [...unrecorded.values()].flatMap(entriesOf) };
-}
-
-/** Every rule with a say on the date, strongest first. */
-export function claimsOn({ winner, outranked }: ResolvedDay): Claim[] {
-  return winner ? [winner, ...outranked] : [];
 }
 
 export interface LapsedEntry {

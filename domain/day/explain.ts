@@ -6,10 +6,12 @@ import { alarmLabel, describeWeekdays, ruleName, shiftName } from '../describe';
 import { joinWithAnd } from '../lists';
 import type { Source } from '../resolution/claim';
 import type { DayAlarm, ResolvedDay } from '../resolution/resolve-day';
+import { holidayRuleIsOn, weekdayHolder } from '../rules/draft';
 import { HOUR, weekdayOf, yearOf } from '../time/dates';
 import { formatLongDate, formatMonthDay, formatTime } from '../time/format';
 import type { Zone } from '../time/zone';
-import { claimsOn, type PlannedEntry } from './entries';
+import { claimsOn, rotaIgnoresHolidays } from './claims';
+import type { PlannedEntry } from './entries';
 
 /** "Friday, January 8", with the year where it is not this one. */
 export function dayTitle(date: LocalDate, today: LocalDate): string {
@@ -85,7 +87,7 @@ export function alarmNotes(
 /** The weekday rule that would decide a date with no winner, were it not switched off. */
 export function switchedOffRule({ date, winner }: ResolvedDay, rules: readonly Rule[]): Rule | undefined {
   if (winner) return undefined;
-  return rules.find((rule) => rule.kind === 'weekday' && rule.weekdays.includes(weekdayOf(date)));
+  return weekdayHolder(rules, weekdayOf(date));
 }
 
 export function silencedExtrasNote(day: ResolvedDay, extras: readonly ExtraAlarm[]): string | null {
@@ -97,10 +99,8 @@ export function silencedExtrasNote(day: ResolvedDay, extras: readonly ExtraAlarm
 
 /** What "I work this holiday" does on this date, as things stand. */
 export function workedHolidayNote(day: ResolvedDay, rules: readonly Rule[]): string {
-  if (!rules.some((rule) => rule.kind === 'holiday' && rule.enabled))
-    return 'No holiday rule is on, so it rings as usual';
-  if (claimsOn(day).some(({ source }) => source.kind === 'rota' && source.rule.ringsOnHolidays))
-    return 'Your rota already rings on holidays';
+  if (!holidayRuleIsOn(rules)) return 'No holiday rule is on, so it rings as usual';
+  if (rotaIgnoresHolidays(day)) return 'Your rota already rings on holidays';
   return 'Skip the holiday rule, every year';
 }
 

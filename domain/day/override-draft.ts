@@ -2,11 +2,12 @@ import { FIRST_TIME } from '@/constants/limits';
 import type { DateOverride } from '@/types/exceptions';
 
 import type { ResolvedDay } from '../resolution/resolve-day';
+import { shiftFrom } from './claims';
 
 /** Where the override editor starts. Saved as it is, an existing override changes nothing about its date. */
 export function overrideDraft(day: ResolvedDay, saved: DateOverride | undefined): DateOverride {
   const { date, winner, seriousFrom } = day;
-  const shiftCode = winner && 'shift' in winner.source ? winner.source.shift?.code : undefined;
+  const shiftCode = shiftFrom(winner?.source)?.code;
   if (!saved) return { date, time: winner?.time ?? FIRST_TIME, serious: null, shiftCode };
   if (winner?.source.kind !== 'override') return saved;
   return {

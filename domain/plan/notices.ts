@@ -3,6 +3,7 @@ import type { Instant, LocalDate } from '@/types/fields';
 import type { PlannedNotification } from '@/types/notification';
 import type { Ring } from '@/types/ring';
 
+import { missCause } from '../describe';
 import type { PlanEnding } from '../premium/entitlement';
 import type { DayAlarm } from '../resolution/resolve-day';
 import { addDays } from '../time/dates';
@@ -31,7 +32,7 @@ export function openAppNotice(firstUnscheduled: DayAlarm, at: Instant): PlannedN
 }
 
 export function missedNotice(ring: Ring, now: Instant, hour12: boolean): PlannedNotification {
-  const what = ring.sounded === 'no' ? 'could not ring' : 'rang with no answer';
+  const what = missCause(ring.sounded);
   return notice('missed', now, `Missed alarm at ${formatTime(ring.time, hour12)}`, `${ring.label} ${what}.`);
 }
 

@@ -2,7 +2,7 @@ import { SHIFT_COLORS, type ShiftColorName } from '@/constants/colors';
 import { FIRST_TIME } from '@/constants/limits';
 import { OFF_CODE, type Shift } from '@/types/rule';
 
-import { labelError } from '@/domain/edits/label-error';
+import { labelError } from '../edits/label-error';
 import { type DraftChange, type DraftShift, typePattern, typingError } from './draft';
 import { shiftColorName } from './shift-color';
 

@@ -5,6 +5,7 @@ import { OFF_CODE, type RotaRule, type Shift } from '@/types/rule';
 import { ruleName } from '../describe';
 import { addDays, weekdayOf } from '../time/dates';
 import { formatShortDate } from '../time/format';
+import { lastGraceDate } from './grace';
 
 export function commonPattern(pattern: string): CommonPattern | undefined {
   return PATTERN_GROUPS.flatMap((group) => group.patterns).find((common) => common.pattern === pattern);
@@ -45,7 +46,7 @@ export function handOverNote(previous: RotaRule, { startDate, endDate }: RotaRul
 
 /** What a rota does without Premium. `graceEnd` is the last date on which any rota rings. */
 export function lapsedTitle(rota: RotaRule, graceEnd: LocalDate | null, today: LocalDate): string {
-  if (!rota.enabled || !graceEnd || rota.startDate > graceEnd) return 'This rota will not ring';
-  const last = rota.endDate !== null && rota.endDate < graceEnd ? rota.endDate : graceEnd;
+  const last = lastGraceDate(rota, graceEnd);
+  if (!last) return 'This rota will not ring';
   return `This rota ${last < today ? 'stopped ringing after' : 'rings through'} ${formatShortDate(last, today)}`;
 }

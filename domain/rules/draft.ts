@@ -3,10 +3,10 @@ import type { Instant } from '@/types/fields';
 import type { Rule, SimpleRule } from '@/types/rule';
 import type { Settings } from '@/types/settings';
 
-import { sortedBy } from '@/domain/lists';
-import { defaultSnooze } from '@/domain/resolution/rule-book';
-import { rulesOfKind } from '@/domain/resolution/rules-of-kind';
-import { timestampOf } from '@/domain/time/dates';
+import { sortedBy } from '../lists';
+import { defaultSnooze } from '../resolution/rule-book';
+import { rulesOfKind } from '../resolution/rules-of-kind';
+import { timestampOf } from '../time/dates';
 
 export type SimpleKind = SimpleRule['kind'];
 
@@ -31,6 +31,10 @@ export function blankRule(id: string, now: Instant, settings: Settings): SimpleR
 /** The rule that holds a weekday, switched on or not. */
 export function weekdayHolder(rules: readonly Rule[], weekday: number): SimpleRule | undefined {
   return rulesOfKind(rules, 'weekday').find((rule) => rule.weekdays.includes(weekday));
+}
+
+export function holidayRuleIsOn(rules: readonly Rule[]): boolean {
+  return rules.some((rule) => rule.kind === 'holiday' && rule.enabled);
 }
 
 /** Where each kind starts: a weekday rule on days that are still free, and a holiday rule OFF. */

@@ -4,11 +4,12 @@ import type { LocalDate } from '@/types/fields';
 import type { RotaRule, SimpleRule } from '@/types/rule';
 import type { UserData } from '@/types/stored-data';
 
-import type { Edit } from '@/domain/edits/edit';
-import { sortedBy, without } from '@/domain/lists';
-import { rotaGraceEnd } from '@/domain/resolution/rule-book';
-import { rulesOfKind } from '@/domain/resolution/rules-of-kind';
-import type { Zone } from '@/domain/time/zone';
+import type { Edit } from '../edits/edit';
+import { sortedBy, without } from '../lists';
+import { rotaGraceEnd } from '../resolution/rule-book';
+import { rulesOfKind } from '../resolution/rules-of-kind';
+import { lastGraceDate } from '../rota/grace';
+import type { Zone } from '../time/zone';
 
 /** One of the records that Rules lists. */
 export type Entry = { id: string } & (
@@ -99,20 +100,23 @@ export function listEntries(
   };
 }
 
-type Standing =
+type EntryStanding =
   | { state: 'on' | 'off' | 'past' | 'lapsed' }
   /** A rota that still rings after Premium has ended. */
   | { state: 'grace'; until: LocalDate };
 
-export function standingOf(entry: Entry, entitlement: PremiumState, zone: Zone, today: LocalDate): Standing {
+export function entryStanding(
+  entry: Entry,
+  entitlement: PremiumState,
+  zone: Zone,
+  today: LocalDate,
+): EntryStanding {
   if (isPast(entry, today)) return { state: 'past' };
   if (entitlement.premium || !needsPremium(entry.kind))
     return { state: 'rule' in entry && !entry.rule.enabled ? 'off' : 'on' };
 
-  const graceEnd = entry.kind === 'rota' && entry.rule.enabled && rotaGraceEnd(entitlement, zone);
-  if (!graceEnd || graceEnd < today || graceEnd < entry.rule.startDate) return { state: 'lapsed' };
-  const { endDate } = entry.rule;
-  return { state: 'grace', until: endDate !== null && endDate < graceEnd ? endDate : graceEnd };
+  const until = entry.kind === 'rota' && lastGraceDate(entry.rule, rotaGraceEnd(entitlement, zone));
+  return until && until >= today ? { state: 'grace', until } : { state: 'lapsed' };
 }
 
 /** One pass over each collection, however many go. */

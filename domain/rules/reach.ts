@@ -2,14 +2,14 @@ import { HORIZON_DAYS } from '@/constants/limits';
 import type { Instant, LocalDate } from '@/types/fields';
 import type { SimpleRule } from '@/types/rule';
 
-import { joinWithAnd } from '@/domain/lists';
-import type { Outlook } from '@/domain/outlook';
-import type { Source } from '@/domain/resolution/claim';
-import type { DayAlarm, ResolvedDay } from '@/domain/resolution/resolve-day';
-import { occurrenceId } from '@/domain/rings/ids';
-import type { MotionBlock } from '@/domain/serious/motion';
-import { dateOf, dayNumberOf, weekdayOfDayNumber } from '@/domain/time/dates';
-import { formatMonthDay } from '@/domain/time/format';
+import { joinWithAnd } from '../lists';
+import type { Outlook } from '../outlook';
+import type { Source } from '../resolution/claim';
+import type { DayAlarm, ResolvedDay } from '../resolution/resolve-day';
+import { occurrenceId } from '../rings/ids';
+import type { MotionBlock } from '../serious/motion';
+import { dateOf, dayNumberOf, weekdayOfDayNumber } from '../time/dates';
+import { formatMonthDay } from '../time/format';
 
 // What one rule does in the coming year, read from an outlook that holds it.
 

@@ -2,7 +2,7 @@ import type { LocalDate } from '@/types/fields';
 import type { HolidayTable } from '@/types/holiday';
 import type { Rule, SimpleRule } from '@/types/rule';
 
-import { comingHolidays } from '@/domain/calendar/coming-holidays';
+import { comingHolidays } from '../calendar/coming-holidays';
 import { MON_TO_FRI, weekdayHolder, WEEKEND } from './draft';
 
 export type Starter = Pick<SimpleRule, 'kind' | 'weekdays' | 'time'> & { purpose: string };

@@ -2,13 +2,13 @@ import type { LocalDate } from '@/types/fields';
 import type { HolidayTable } from '@/types/holiday';
 import type { RotaRule } from '@/types/rule';
 
-import { comingHolidays } from '@/domain/calendar/coming-holidays';
-import { timeOrOff } from '@/domain/day/explain';
-import { describeWeekdays, ruleName, shiftName } from '@/domain/describe';
-import type { Schedule } from '@/domain/resolution/schedule';
+import { comingHolidays } from '../calendar/coming-holidays';
+import { timeOrOff } from '../day/explain';
+import { describeWeekdays, ruleName, shiftName } from '../describe';
+import type { Schedule } from '../resolution/schedule';
+import { countOf, formatMonthDay, formatShortDate, formatTime } from '../time/format';
+import { lengthOf } from '../time-off/range';
 import type { Entry } from './list';
-import { daysBetween } from '@/domain/time/dates';
-import { countOf, formatMonthDay, formatShortDate, formatTime } from '@/domain/time/format';
 
 interface SummaryContext {
   schedule: Schedule;
@@ -69,7 +69,7 @@ export function summarize(entry: Entry, context: SummaryContext): Summary {
       const ends = [...new Set([startDate, endDate])].map((date) => formatMonthDay(date, today));
       return {
         headline: ends.join(' – '),
-        detail: joined(countOf(daysBetween(startDate, endDate) + 1, 'day'), label),
+        detail: joined(countOf(lengthOf(entry.timeOff), 'day'), label),
         serious: false,
       };
     }

@@ -2,6 +2,7 @@ import type { AlarmAccess } from '@/types/access';
 import type { Instant, LocalDate } from '@/types/fields';
 import type { RingRecords } from '@/types/stored-data';
 
+import { canDeliver } from '../access/can-deliver';
 import { type Outlook, ringsAsSerious } from '../outlook';
 import { restReminder } from '../plan/notices';
 
@@ -18,7 +19,7 @@ export function reminderComes(
   { now, access, data }: ReminderContext,
 ): boolean {
   const alarm = outlook.schedule.day(date).alarms.find((each) => ringsAsSerious(outlook, each));
-  if (!alarm || access.notifications !== 'granted' || access.exactAlarms === false) return false;
+  if (!alarm || !canDeliver(access)) return false;
   const { id, at } = restReminder(alarm, outlook.schedule.zone, false);
   return at > now && !data.alarms.reminded.includes(id);
 }

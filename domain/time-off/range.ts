@@ -2,10 +2,9 @@ import { HORIZON_DAYS } from '@/constants/limits';
 import type { TimeOff } from '@/types/exceptions';
 import type { Instant, LocalDate } from '@/types/fields';
 
-import type { DayAlarm } from '@/domain/resolution/resolve-day';
-import { findDays, type Schedule } from '@/domain/resolution/schedule';
-import { addDays, daysBetween } from '@/domain/time/dates';
-import { formatShortDate, formatTime } from '@/domain/time/format';
+import type { DayAlarm } from '../resolution/resolve-day';
+import { findDays, type Schedule } from '../resolution/schedule';
+import { addDays, daysBetween } from '../time/dates';
 
 export type DateRange = Pick<TimeOff, 'startDate' | 'endDate'>;
 
@@ -40,9 +39,4 @@ export function stillRinging(schedule: Schedule, range: DateRange, now: Instant)
   return findDays(schedule, search, (day) => day.alarms.length > 0)
     .flatMap((day) => day.alarms)
     .filter((alarm) => alarm.at > now);
-}
-
-/** "Fri, Mar 19 at 6:30". */
-export function describeAlarm({ date, time }: DayAlarm, today: LocalDate, hour12: boolean): string {
-  return `${formatShortDate(date, today)} at ${formatTime(time, hour12)}`;
 }

@@ -1,8 +1,8 @@
 import type { Ring, SeriousRing } from '@/types/ring';
 
-import { isSerious } from '@/domain/rings/mission';
-import { frontRing } from '@/domain/rings/ring';
-import type { MotionBlock } from '@/domain/serious/motion';
+import { isSerious } from '../rings/mission';
+import { frontRing } from '../rings/ring';
+import type { MotionBlock } from '../serious/motion';
 
 /** What an alarm puts over every other screen. */
 export type Waking =

@@ -1,5 +1,5 @@
-import { reportStuckPedometer, type RingAction } from '@/domain/rings/actions';
-import { isSerious } from '@/domain/rings/mission';
+import { reportStuckPedometer, type RingAction } from '../rings/actions';
+import { isSerious } from '../rings/mission';
 
 /** Steps can be ahead of this report in the engine's queue, and then the pedometer works after all. */
 export function reportStuckAt(steps: number): RingAction {

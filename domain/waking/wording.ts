@@ -1,9 +1,9 @@
 import type { Instant } from '@/types/fields';
 import type { SeriousRing } from '@/types/ring';
 
-import { isSounding } from '@/domain/rings/ring';
-import { MINUTE } from '@/domain/time/dates';
-import { countOf } from '@/domain/time/format';
+import { isSounding } from '../rings/ring';
+import { MINUTE, twoDigits } from '../time/dates';
+import { countOf } from '../time/format';
 
 const MILESTONES = [
   { from: 0.9, words: 'Almost there!' },
@@ -21,7 +21,7 @@ export function encouragement(ring: SeriousRing, now: Instant): string {
 
 /** "2:41". */
 export function formatCountdown(seconds: number): string {
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+  return `${Math.floor(seconds / 60)}:${twoDigits(seconds % 60)}`;
 }
 
 /** "300 steps in 4 minutes." over "Good morning!" */

@@ -1,4 +1,4 @@
-import type { AlarmCheck } from '@/domain/access/alarm-checks';
+import type { AlarmCheck } from '../access/alarm-checks';
 import { sortedBy } from '../lists';
 import { missedWarning } from './missed';
 import { motionWarning, phoneWarning } from './phone';

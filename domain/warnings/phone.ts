@@ -1,6 +1,6 @@
 import { WINDOW_DAYS } from '@/constants/limits';
 
-import type { AlarmCheck, CheckTopic } from '@/domain/access/alarm-checks';
+import type { AlarmCheck, CheckTopic } from '../access/alarm-checks';
 import { findDays } from '../resolution/schedule';
 import { motionBlock } from '../serious/motion';
 import { formatShortDate } from '../time/format';

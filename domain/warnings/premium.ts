@@ -7,6 +7,7 @@ import { planEnding } from '../premium/entitlement';
 import { type LapseChange, lapseChanges, type PlainAlarm } from '../premium/lapse-changes';
 import { rotaGraceEnd } from '../resolution/rule-book';
 import { rulesOfKind } from '../resolution/rules-of-kind';
+import { lastGraceDate } from '../rota/grace';
 import { formatLongDate, formatMonthDay, formatShortDate, formatTime } from '../time/format';
 import type { Warning, WarningInput } from './warning';
 
@@ -45,7 +46,7 @@ function rotaCutOff({ data, entitlement, zone, today }: WarningInput): LocalDate
   const last = rotaGraceEnd(entitlement, zone);
   if (!last || last < today) return null;
   const isCutShort = rulesOfKind(data.rules, 'rota').some(
-    ({ enabled, startDate, endDate }) => enabled && startDate <= last && (endDate === null || endDate > last),
+    (rota) => lastGraceDate(rota, last) === last && rota.endDate !== last,
   );
   return isCutShort ? last : null;
 }

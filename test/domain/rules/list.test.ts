@@ -1,4 +1,4 @@
-import { deleteEntries, entryKey, listEntries, standingOf } from '@/domain/rules/list';
+import { deleteEntries, entryKey, entryStanding, listEntries } from '@/domain/rules/list';
 import { summarize } from '@/domain/rules/summary';
 
 import {
@@ -49,7 +49,7 @@ test.each([
     premium: false,
     lapsedAt: '2027-03-05T17:00:00Z',
   });
-  expect(standingOf(listEntries(data, TODAY).current[0], entitlement, zone, TODAY)).toEqual(standing);
+  expect(entryStanding(listEntries(data, TODAY).current[0], entitlement, zone, TODAY)).toEqual(standing);
 });
 
 test("a swap shows its shift's present time", () => {
