@@ -4,27 +4,37 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { NoticeLine } from '@/components/calendar/NoticeLine';
+import { PARTLY_COVERED } from '@/components/region/region-choices';
 import { SPACE } from '@/constants/scales';
 import { useEngineState } from '@/hooks/engine-provider';
 import { useLocale } from '@/hooks/use-app-state';
-import { findRegion, needsSubdivision } from '@/services/regions';
+import { findRegion, needsSubdivision, regionName } from '@/services/regions';
+
+const EFFECT = 'Holidays ring like any other day.';
+
+/** A region that is not `saved` is only what the phone reports. */
+function wording(region: string | null, saved: boolean, year: number): { title: string; detail: string } {
+  const title = `No holiday dates for ${findRegion(region) ? year : 'your region'}`;
+  if (region !== null && saved && PARTLY_COVERED.includes(region))
+    return { title, detail: `Only parts of ${regionName(region)} have them. ${EFFECT}` };
+  return {
+    title: region === null || needsSubdivision(region) ? 'Choose your holiday region' : title,
+    detail: EFFECT,
+  };
+}
 
 /** It comes and goes with the month on show, so it sits under the grid, where it cannot move the month's buttons. */
 export function HolidayNotice({ year }: { year: number }): ReactElement | null {
   const holidays = useEngineState((state) => state.holidays);
   const { region } = useLocale();
+  const saved = useEngineState((state) => state.data.settings.region !== null);
   if (holidays.inYear(year)) return null;
-  const title =
-    region === null || needsSubdivision(region)
-      ? 'Choose your holiday region'
-      : `No holiday dates for ${findRegion(region) ? year : 'your region'}`;
 
   return (
     <View style={styles.notice}>
       <NoticeLine
         icon={Info}
-        title={title}
-        detail="Holidays ring like any other day."
+        {...wording(region, saved, year)}
         onPress={() => router.navigate('/settings/region')}
       />
     </View>

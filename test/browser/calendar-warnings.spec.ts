@@ -169,8 +169,18 @@ test.describe('holidays', () => {
     expect(await previous.boundingBox()).toEqual(before);
   });
 
+  test('a phone set to Canada is still asked for its province', async ({ page, phone }) => {
+    await phone.install({ ...DAILY, settings: { region: null } });
+    await phone.setConditions({ locale: { region: 'CA', hour12: false, firstWeekday: 0 } });
+    await phone.kill();
+    await phone.open();
+    await expect(page.getByRole('button', { name: 'Choose your holiday region' })).toBeVisible();
+  });
+
   for (const [region, title] of [
     ['AQ', 'No holiday dates for your region'],
+    ['CA', 'No holiday dates for your region'],
+    ['CH', 'No holiday dates for your region'],
     ['GB', 'Choose your holiday region'],
   ]) {
     test(`"${title}" leads to the picker`, async ({ page, phone }) => {

@@ -5,6 +5,7 @@ import {
   MONDAY_NOON,
   nthWeekRule,
   rotaRule,
+  tapInOneGo,
   weekdayRule,
 } from './support';
 import { test, WEEK, WORK } from './support/rule-screens';
@@ -70,6 +71,17 @@ test.describe('a weekday rule', () => {
     await app.button('Done').click();
     await app.button('Save').dblclick({ position: { x: 40, y: 28 } });
     await expect.poll(() => app.stored('rules')).toMatchObject([{ snoozeMinutes: 9, snoozeCount: 2 }]);
+  });
+
+  test('counts snooze taps that arrive faster than the screen, up to the limit', async ({ app }) => {
+    await app.openRules();
+    await app.button('Add rule').click();
+    await app.button('Snooze 5 min, up to 3 times').click();
+    await tapInOneGo(app.button('Increase Snooze interval'), 4);
+    await tapInOneGo(app.button('Decrease Snooze count'), 5);
+    await app.button('Done').click();
+    await app.save();
+    expect(await app.stored('rules')).toMatchObject([{ snoozeMinutes: 9, snoozeCount: 0 }]);
   });
 
   test('that is switched off says so, and comes on with a new time', async ({ app }) => {

@@ -4,3 +4,4 @@ export * from './accessibility';
 export * from './fixtures';
 export * from './records';
 export * from './swipe';
+export * from './taps';
