@@ -183,7 +183,7 @@ test.describe('holidays', () => {
     ['CH', 'No holiday dates for your region'],
     ['GB', 'Choose your holiday region'],
   ]) {
-    test(`"${title}" leads to the picker`, async ({ page, phone }) => {
+    test(`in ${region}, "${title}" leads to the picker`, async ({ page, phone }) => {
       await phone.install({ ...DAILY, settings: { region } });
       await press(page, title);
       await expect(page).toHaveURL('/settings/region');
