@@ -31,6 +31,20 @@ export interface DayFacts {
 /** One kind of rule: its claims on a date, strongest first. */
 export type Layer = (day: DayFacts) => readonly Claim[] | undefined;
 
+/** For a kind of rule that has no records. */
+export const EMPTY_LAYER: Layer = () => undefined;
+
+/** Both as one layer. An empty one is dropped, so that dates cost nothing for kinds that are not in use. */
+export function stackLayers(stronger: Layer, weaker: Layer): Layer {
+  if (stronger === EMPTY_LAYER) return weaker;
+  if (weaker === EMPTY_LAYER) return stronger;
+  return (day) => {
+    const above = stronger(day);
+    const below = weaker(day);
+    return above && below ? above.concat(below) : (above ?? below);
+  };
+}
+
 export function claimOf(rule: SimpleRule): Claim {
   return {
     source: { kind: rule.kind, id: rule.id, rule },

@@ -9,6 +9,7 @@ export type ExtrasFinder = (day: DayFacts, claims: readonly Claim[]) => readonly
 const NONE: readonly ExtraAlarm[] = [];
 
 export function extrasFinder(extras: readonly ExtraAlarm[]): ExtrasFinder {
+  if (extras.length === 0) return () => NONE;
   const byWeekday = weekOrder(0).map((weekday) =>
     extras.filter((extra) => extra.date === null && extra.weekdays.includes(weekday)),
   );

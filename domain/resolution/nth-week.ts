@@ -2,7 +2,7 @@ import type { LocalDate } from '@/types/fields';
 import { LAST_WEEK, type SimpleRule } from '@/types/rule';
 
 import { addDays, dayOfMonth, weekOrder } from '../time/dates';
-import { claimOf, type Layer } from './claim';
+import { claimOf, EMPTY_LAYER, type Layer } from './claim';
 
 function fallsInWeeks(date: LocalDate, weeks: readonly number[]): boolean {
   if (weeks.includes(Math.ceil(dayOfMonth(date) / 7))) return true;
@@ -10,6 +10,7 @@ function fallsInWeeks(date: LocalDate, weeks: readonly number[]): boolean {
 }
 
 export function nthWeekLayer(rules: readonly SimpleRule[]): Layer {
+  if (rules.length === 0) return EMPTY_LAYER;
   const byWeekday = weekOrder(0).map((weekday) => rules.filter((rule) => rule.weekdays.includes(weekday)));
   return ({ date, weekday }) => {
     const candidates = byWeekday[weekday];

@@ -1,9 +1,10 @@
 import type { DateOverride } from '@/types/exceptions';
 
-import type { Layer } from './claim';
+import { EMPTY_LAYER, type Layer } from './claim';
 import { type RotaFinder, shiftOf } from './rota';
 
 export function overrideLayer(overrides: readonly DateOverride[], rotaOn: RotaFinder): Layer {
+  if (overrides.length === 0) return EMPTY_LAYER;
   const byDate = new Map(overrides.map((override) => [override.date, override]));
   return ({ date }) => {
     const override = byDate.get(date);

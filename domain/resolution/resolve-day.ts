@@ -1,9 +1,10 @@
+import type { ExtraAlarm } from '@/types/exceptions';
 import type { Instant, LocalDate, LocalTime } from '@/types/fields';
 import type { Holiday } from '@/types/holiday';
 import type { Snooze } from '@/types/rule';
 
 import { sortedBy } from '../lists';
-import { dayNumberOf, weekdayOfDayNumber } from '../time/dates';
+import { dayNumberOf, MINUTE, minutesOf, weekdayOfDayNumber } from '../time/dates';
 import type { Zone } from '../time/zone';
 import type { Claim, DayFacts, Source } from './claim';
 import type { RuleBook } from './rule-book';
@@ -40,6 +41,7 @@ export interface ResolvedDay {
   snooze: Snooze;
 }
 
+const NO_CLAIMS: readonly Claim[] = [];
 const NO_SOURCES: readonly Source[] = [];
 
 function placeAlarm(
@@ -49,9 +51,17 @@ function placeAlarm(
   source: Source,
   serious: boolean,
 ): DayAlarm {
-  const at = zone.instantOf(day.date, setTime);
-  const time = zone.changesNear(day.dayNumber) ? zone.timeAt(at) : setTime;
+  const midnight = zone.steadyMidnight(day.dayNumber);
+  const at = midnight === null ? zone.instantOf(day.date, setTime) : midnight + minutesOf(setTime) * MINUTE;
+  const time = midnight === null ? zone.timeAt(at) : setTime;
   return { date: day.date, time, setTime, at, source, alsoFrom: NO_SOURCES, serious };
+}
+
+function placeExtras(day: DayFacts, zone: Zone, extras: readonly ExtraAlarm[], serious: boolean): DayAlarm[] {
+  return extras.map((extra) => {
+    const source: Source = { kind: 'extra', id: extra.id, extra };
+    return placeAlarm(day, zone, extra.time, source, serious && !extra.alwaysRegular);
+  });
 }
 
 function oncePerMinute(alarms: DayAlarm[]): DayAlarm[] {
@@ -77,23 +87,17 @@ export function resolveDay(book: RuleBook, date: LocalDate): ResolvedDay {
   const weekday = weekdayOfDayNumber(dayNumber);
   const day = { date, dayNumber, weekday, isRestHoliday: holiday !== null && !worksHoliday };
 
-  const claims: Claim[] = [];
-  for (const layer of book.layers) {
-    const found = layer(day);
-    if (found) claims.push(...found);
-  }
+  const claims = book.claimsOn(day) ?? NO_CLAIMS;
   const winner = claims[0] ?? null;
   const decider = claims.find(decidesSerious);
   const seriousFrom = decider?.serious ? decider.source : book.seriousDates.has(date) ? 'date' : null;
   const isSeriousDate = seriousFrom !== null;
 
   const main = winner?.time ? placeAlarm(day, book.zone, winner.time, winner.source, isSeriousDate) : null;
-  const placed = main ? [main] : [];
-  for (const extra of book.extrasOn(day, claims)) {
-    const source: Source = { kind: 'extra', id: extra.id, extra };
-    placed.push(placeAlarm(day, book.zone, extra.time, source, isSeriousDate && !extra.alwaysRegular));
-  }
-  const alarms = placed.length > 1 ? oncePerMinute(placed) : placed;
+  const extras = book.extrasOn(day, claims);
+  let alarms = main ? [main] : [];
+  if (extras.length > 0)
+    alarms = oncePerMinute(alarms.concat(placeExtras(day, book.zone, extras, isSeriousDate)));
 
   return {
     date,

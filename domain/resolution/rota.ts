@@ -2,7 +2,7 @@ import type { LocalDate } from '@/types/fields';
 import type { RotaRule, Shift } from '@/types/rule';
 
 import { dayNumberOf } from '../time/dates';
-import type { Layer } from './claim';
+import { EMPTY_LAYER, type Layer } from './claim';
 
 export type RotaFinder = (date: LocalDate) => RotaRule | undefined;
 
@@ -18,7 +18,8 @@ export function shiftOf(rota: RotaRule | undefined, code: string | undefined): S
   return rota?.shifts.find((shift) => shift.code === code) ?? null;
 }
 
-export function rotaLayer(rotaOn: RotaFinder): Layer {
+export function rotaLayer(rotas: readonly RotaRule[], rotaOn: RotaFinder): Layer {
+  if (rotas.length === 0) return EMPTY_LAYER;
   return ({ date, dayNumber }) => {
     const rule = rotaOn(date);
     if (!rule) return undefined;

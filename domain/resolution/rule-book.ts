@@ -8,7 +8,7 @@ import type { UserData } from '@/types/stored-data';
 
 import { addDays } from '../time/dates';
 import type { Zone } from '../time/zone';
-import type { Layer } from './claim';
+import { type Layer, stackLayers } from './claim';
 import { extrasFinder, type ExtrasFinder } from './extras';
 import { holidayLayer } from './holiday';
 import { nthWeekLayer } from './nth-week';
@@ -27,8 +27,7 @@ export interface ScheduleInput {
 
 /** The user's active records, indexed for resolving dates. */
 export interface RuleBook {
-  /** Strongest first. */
-  layers: Layer[];
+  claimsOn: Layer;
   extrasOn: ExtrasFinder;
   seriousDates: Set<LocalDate>;
   workedHolidays: Set<string>;
@@ -49,19 +48,20 @@ export function rotaGraceEnd({ premium, lapsedAt }: PremiumState, zone: Zone): L
 export function createRuleBook({ data, entitlement, holidays, zone }: ScheduleInput): RuleBook {
   const ifPremium = <Row>(rows: Row[]): Row[] => (entitlement.premium ? rows : []);
   const rules = data.rules.filter((rule) => rule.enabled);
-  const rotas = rulesOfKind(rules, 'rota');
   const graceEnd = rotaGraceEnd(entitlement, zone);
-  const rotaOn = rotaFinder(graceEnd ? rotas : ifPremium(rotas), graceEnd);
+  const rotas = rulesOfKind(graceEnd ? rules : ifPremium(rules), 'rota');
+  const rotaOn = rotaFinder(rotas, graceEnd);
 
   return {
-    layers: [
+    // Strongest first.
+    claimsOn: [
       overrideLayer(ifPremium(data.overrides), rotaOn),
       timeOffLayer(ifPremium(data.timeOff)),
       holidayLayer(rulesOfKind(rules, 'holiday'), rotaOn),
       nthWeekLayer(ifPremium(rulesOfKind(rules, 'nthWeek'))),
-      rotaLayer(rotaOn),
+      rotaLayer(rotas, rotaOn),
       weekdayLayer(rulesOfKind(rules, 'weekday')),
-    ],
+    ].reduce(stackLayers),
     extrasOn: extrasFinder(ifPremium(data.extras)),
     seriousDates: new Set(data.seriousDates.filter((row) => row.enabled).map((row) => row.date)),
     workedHolidays: new Set(data.workedHolidays),

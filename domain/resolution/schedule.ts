@@ -18,14 +18,16 @@ export function createSchedule(input: ScheduleInput): Schedule {
   const book = createRuleBook(input);
   const days = new Map<LocalDate, ResolvedDay>();
 
-  function resolveAndRemember(date: LocalDate): ResolvedDay {
+  function day(date: LocalDate): ResolvedDay {
+    const known = days.get(date);
+    if (known) return known;
     if (days.size >= REMEMBERED_DAYS) days.clear();
-    const day = resolveDay(book, date);
-    days.set(date, day);
-    return day;
+    const resolved = resolveDay(book, date);
+    days.set(date, resolved);
+    return resolved;
   }
 
-  return { zone: input.zone, day: (date) => days.get(date) ?? resolveAndRemember(date) };
+  return { zone: input.zone, day };
 }
 
 export interface DaySearch {

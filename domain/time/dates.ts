@@ -15,9 +15,12 @@ export function dayNumberOf(date: LocalDate): number {
   return Date.parse(date) / DAY;
 }
 
+/** "-00" to "-31". Every search through dates builds their text, and joining strings is most of that work. */
+const DATE_PARTS = Array.from({ length: 32 }, (_, value) => `-${twoDigits(value)}`);
+
 export function dateOf(dayNumber: number): LocalDate {
   const utc = new Date(dayNumber * DAY);
-  return `${utc.getUTCFullYear()}-${twoDigits(utc.getUTCMonth() + 1)}-${twoDigits(utc.getUTCDate())}`;
+  return `${utc.getUTCFullYear()}${DATE_PARTS[utc.getUTCMonth() + 1]}${DATE_PARTS[utc.getUTCDate()]}`;
 }
 
 export function addDays(date: LocalDate, days: number): LocalDate {

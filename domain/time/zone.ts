@@ -1,4 +1,4 @@
-import { IANAZone } from 'luxon';
+import { memoizeOne } from 'memoize-one';
 
 import type { Instant, LocalDate, LocalTime } from '@/types/fields';
 
@@ -10,8 +10,8 @@ export interface Zone {
   instantOf(date: LocalDate, time: LocalTime): Instant;
   dateAt(instant: Instant): LocalDate;
   timeAt(instant: Instant): LocalTime;
-  /** Whether the clocks change within about a day of this day. */
-  changesNear(dayNumber: number): boolean;
+  /** When a day begins, so that its times can simply be added. Null where the clocks change on it or near it. */
+  steadyMidnight(dayNumber: number): Instant | null;
 }
 
 /** No zone changes its offset twice in this time. */
@@ -23,11 +23,35 @@ interface Span {
   changesAt: Instant;
 }
 
+const WALL_CLOCK = /(\d+)\/(\d+)\/(\d+)\D+(\d+):(\d+)/;
+
+/** For whole minutes. Plain en-US digits ask least of Hermes's Intl, and a formatter is costly to build. */
+const offsetReader = memoizeOne((timeZone: string): ((instant: Instant) => number) => {
+  const wallClock = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    hour12: false,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+  });
+
+  return (instant) => {
+    // Intl throws past the end of Date's range, which a span around a damaged record can reach.
+    if (Number.isNaN(new Date(instant).getTime())) return NaN;
+    const [, month, day, year, hour, minute] = WALL_CLOCK.exec(wallClock.format(instant)) ?? [];
+    // Some engines call midnight 24:00.
+    return (
+      Date.UTC(Number(year), Number(month) - 1, Number(day), Number(hour) % 24, Number(minute)) - instant
+    );
+  };
+});
+
 /** Asking Intl is slow on a phone, so offsets are read once a span and remembered. */
 export function createZone(name: string): Zone {
-  const iana = IANAZone.create(name);
+  const readOffset = offsetReader(name);
   const spans = new Map<number, Span>();
-  const readOffset = (instant: Instant): number => iana.offset(instant) * MINUTE;
 
   function readSpan(index: number): Span {
     let low = index * SPAN;
@@ -69,6 +93,9 @@ export function createZone(name: string): Zone {
     instantOf,
     dateAt: (instant) => dateOf(Math.floor((instant + offsetAt(instant)) / DAY)),
     timeAt: (instant) => timeOf(Math.floor(((instant + offsetAt(instant)) % DAY) / MINUTE)),
-    changesNear: (dayNumber) => offsetAt((dayNumber - 1) * DAY) !== offsetAt((dayNumber + 2) * DAY),
+    steadyMidnight(dayNumber) {
+      const offset = offsetAt((dayNumber - 1) * DAY);
+      return offset === offsetAt((dayNumber + 2) * DAY) ? dayNumber * DAY - offset : null;
+    },
   };
 }
