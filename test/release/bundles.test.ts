@@ -1,25 +1,30 @@
-import { readFileSync, rmSync } from 'node:fs';
+import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { npx, ROOT } from './expo-tools';
+import { ROOT } from './expo-tools';
+import { exportedFiles, exportRelease, readJson, shippedBytes, SIZE_LIMIT } from './exported';
 
 const OUTPUT = join(ROOT, '.expo/release-check');
-const readJson = (path) => JSON.parse(readFileSync(join(OUTPUT, path), 'utf8'));
 
 // Bytecode names no files, so the release is exported once more with source maps, from Metro's warm cache.
-beforeAll(() => {
-  npx(ROOT, ['expo', 'export', '-p', 'ios', '-p', 'android', '--source-maps', '--output-dir', OUTPUT]);
-});
+beforeAll(() => exportRelease(OUTPUT, ['ios', 'android'], '--source-maps'));
 
 afterAll(() => rmSync(OUTPUT, { recursive: true, force: true }));
 
 describe.each(['ios', 'android'])('the %s bundle', (platform) => {
-  const exported = () => readJson('metadata.json').fileMetadata[platform];
+  const exported = () => exportedFiles(OUTPUT, platform);
 
   test('holds the real adapters, and nothing from dev/, test/ or scripts/', () => {
-    const sources = readJson(`${exported().bundle}.map`).sources.map((path) => path.replace(ROOT, ''));
+    const sources = readJson(OUTPUT, `${exported().bundle}.map`).sources.map((path) =>
+      path.replace(ROOT, ''),
+    );
     expect(sources).toContain('/services/native/start.ts');
     expect(sources.filter((path) => /^\/(dev|test|scripts)\//.test(path))).toEqual([]);
+  });
+
+  test('stays within the size limit', () => {
+    const { bytecode, assets } = shippedBytes(OUTPUT, platform);
+    expect(bytecode + assets).toBeLessThanOrEqual(SIZE_LIMIT);
   });
 
   test('leaves the sounds to the native resources, so each ships once', () => {
