@@ -2,15 +2,26 @@ import type { Page } from '@playwright/test';
 
 import type { Setup } from '@/dev/phone/setup';
 
-import { expect, expectAccessible, MONDAY_NOON, type Phone, test } from './support';
-import { button, heading, PLATFORMS, REGULAR, SERIOUS, THEMES } from './support/waking';
+import {
+  button,
+  expect,
+  expectAccessible,
+  FREE,
+  heading,
+  MONDAY_NOON,
+  type Phone,
+  PLATFORMS,
+  screen,
+  SERIOUS,
+  test,
+  THEMES,
+} from './support';
 
 const LIMITS = {
   ios: 'a muted iPhone is silent while Sunfetch is closed',
   android: 'Nothing rings between a reboot and the first unlock',
 };
 
-const screen = (page: Page) => page.getByRole('main');
 const verdict = (page: Page) => screen(page).getByRole('status');
 const secondsPastNoon = (seconds: number) => Date.parse(MONDAY_NOON.now) + seconds * 1000;
 
@@ -25,7 +36,7 @@ for (const platform of PLATFORMS) {
     page,
     phone,
   }) => {
-    await openCheck(page, phone, { ...REGULAR, platform });
+    await openCheck(page, phone, { ...FREE, platform });
     await expect(verdict(page)).toHaveText(/Your alarms will ring.*6:30 tomorrow/);
     await expect(screen(page)).toContainText(LIMITS[platform]);
 
@@ -61,7 +72,7 @@ for (const platform of PLATFORMS) {
 }
 
 test('a cancelled test alarm does not ring', async ({ page, phone }) => {
-  await openCheck(page, phone, REGULAR);
+  await openCheck(page, phone, FREE);
   await button(page, 'Test alarm').click();
   await button(page, 'Cancel').click();
   await phone.advanceTo(secondsPastNoon(120));
@@ -80,7 +91,7 @@ test("each of Android's problems leads to its own setting, the most urgent first
   phone,
 }) => {
   await openCheck(page, phone, {
-    ...REGULAR,
+    ...FREE,
     platform: 'android',
     conditions: { alarmVolume: 0.1, batteryLimited: true },
   });
@@ -89,8 +100,7 @@ test("each of Android's problems leads to its own setting, the most urgent first
   for (const name of permissions) await phone.setPermission(name, false);
   await expect(verdict(page)).toHaveText(/Your alarms may not ring.*5 things/);
 
-  for (const fix of await page.getByRole('button', { name: /^(Allow|Turn up|Open)/ }).all())
-    await fix.click();
+  for (const fix of await button(page, /^(Allow|Turn up|Open)/).all()) await fix.click();
   await expect
     .poll(async () => (await phone.log()).settingsOpened)
     .toEqual(['notifications', 'exactAlarms', 'alarmVolume', 'battery', 'fullScreen']);
@@ -101,14 +111,14 @@ test("each of Android's problems leads to its own setting, the most urgent first
 });
 
 test('an iPhone that was never asked is fixed by its prompts', async ({ page, phone }) => {
-  await openCheck(page, phone, { ...REGULAR, firstRun: true, settings: { onboarded: true } });
+  await openCheck(page, phone, { ...FREE, firstRun: true, settings: { onboarded: true } });
   await button(page, 'Allow notifications').click();
   await button(page, 'Allow critical alerts').click();
   await expect(verdict(page)).toContainText('Your alarms will ring');
 });
 
 test('alarms that the phone refused can be scheduled again', async ({ page, phone }) => {
-  await openCheck(page, phone, REGULAR);
+  await openCheck(page, phone, FREE);
   await phone.faults.fail('notifier.schedule');
   await phone.setZone('America/Chicago');
   await expect(screen(page)).toContainText("Some alarms aren't scheduled");
@@ -119,7 +129,7 @@ test('alarms that the phone refused can be scheduled again', async ({ page, phon
 
 for (const theme of THEMES) {
   test(`Alarm check is accessible in the ${theme} theme`, async ({ page, phone }) => {
-    await openCheck(page, phone, { ...REGULAR, settings: { theme } });
+    await openCheck(page, phone, { ...FREE, settings: { theme } });
     await expectAccessible(page);
     await phone.setPermission('criticalAlerts', false);
     await expectAccessible(page);

@@ -1,16 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { EVERY_DAY, expect, expectAccessible, MONDAY_NOON, rotaRule, test, weekdayRule } from './support';
+import { button, cellTime, DAILY, expect, expectAccessible, rotaRule, test, THEMES, toast } from './support';
 
-const DAILY = { ...MONDAY_NOON, rules: [weekdayRule(EVERY_DAY, '06:30')] };
 const SUBSCRIBER = {
   ...DAILY,
   owns: 'monthly' as const,
   overrides: [{ date: '2027-04-05', time: '05:00', serious: null }],
 };
 
-const press = (page: Page, name: string) => page.getByRole('button', { name }).click();
-const tomorrow = (page: Page) => page.getByTestId('day-time-2027-03-02');
+const tomorrow = (page: Page) => cellTime(page, '2027-03-02');
 
 test.describe('storage', () => {
   test('corrupt rules give the empty Calendar and a card, until it is dismissed', async ({ page, phone }) => {
@@ -19,9 +17,9 @@ test.describe('storage', () => {
     await phone.faults.corrupt('rules');
     await phone.open();
     await expect(page.getByRole('alert')).toHaveText(/Some saved data was damaged.*your rules/);
-    await expect(page.getByRole('button', { name: 'Create your weekly rule' })).toBeVisible();
+    await expect(button(page, 'Create your weekly rule')).toBeVisible();
     await expect(tomorrow(page)).toHaveText('OFF');
-    await press(page, 'Dismiss');
+    await button(page, 'Dismiss').click();
     await expect(page.getByRole('alert')).toBeHidden();
     await page.reload();
     await expect(tomorrow(page)).toHaveText('OFF');
@@ -35,11 +33,11 @@ test.describe('storage', () => {
     await phone.open();
     await expect(page.getByRole('alert')).toContainText("Couldn't read your saved data");
     await expect(tomorrow(page)).toHaveText('OFF');
-    await press(page, 'Retry');
-    await expect(page.getByTestId('toast')).toContainText("That didn't work");
+    await button(page, 'Retry').click();
+    await expect(toast(page)).toContainText("That didn't work");
 
     await phone.faults.clear();
-    await press(page, 'Retry');
+    await button(page, 'Retry').click();
     await expect(tomorrow(page)).toHaveText('6:30');
     await expect(page.getByRole('alert')).toBeHidden();
   });
@@ -47,10 +45,10 @@ test.describe('storage', () => {
   test('a failed save shows until a retry works', async ({ page, phone }) => {
     await phone.install({ ...DAILY, now: '2027-03-02T05:00:00-05:00' });
     await phone.faults.fail('storage.set');
-    await press(page, "I'm already up");
+    await button(page, "I'm already up").click();
     await expect(page.getByRole('alert')).toContainText("Couldn't save to your phone");
     await phone.faults.clear();
-    await press(page, 'Retry');
+    await button(page, 'Retry').click();
     await expect(page.getByRole('alert')).toBeHidden();
     expect(await phone.stored('history')).toContain('skipped');
   });
@@ -60,7 +58,7 @@ test('a missed alarm says whether it rang, and can be dismissed', async ({ page,
   await phone.install(DAILY);
   await phone.advanceTo('2027-03-02T07:00:00-05:00');
   await expect(page.getByRole('alert')).toHaveText(/Missed alarm today at 6:30.*rang with no answer/);
-  await press(page, 'Dismiss');
+  await button(page, 'Dismiss').click();
   await expect(page.getByRole('alert')).toBeHidden();
 
   await phone.setPermission('notifications', false);
@@ -80,7 +78,7 @@ test.describe('the phone', () => {
       await phone.install({ ...DAILY, platform });
       await phone.setPermission(permission, false);
       await expect(page.getByText(title)).toBeVisible();
-      await press(page, 'Alarm check');
+      await button(page, 'Alarm check').click();
       await expect(page).toHaveURL('/alarm-check');
       await phone.setPermission(permission, true);
       await expect(page.getByText(title)).toHaveCount(0);
@@ -99,13 +97,13 @@ test.describe('the phone', () => {
     await phone.install({ ...DAILY, seriousDates: [{ date: '2027-03-04', enabled: true }] });
     await phone.setPermission('motion', false);
     await expect(page.getByText(/Thu, Mar 4 will ring as a regular alarm/)).toBeVisible();
-    await press(page, 'Allow motion');
+    await button(page, 'Allow motion').click();
     await expect.poll(async () => (await phone.log()).settingsOpened).toEqual(['motion']);
   });
 
   test('what cannot be fixed takes one line, which opens in full', async ({ page, phone }) => {
     await phone.install({ ...DAILY, conditions: { silentModeSupported: false } });
-    const line = page.getByRole('button', { name: 'Silent mode mutes alarms' });
+    const line = button(page, 'Silent mode mutes alarms');
     expect((await line.boundingBox())?.height).toBe(44);
     await line.click();
     await expect(page.getByRole('dialog')).toContainText('keep the ringer on');
@@ -117,7 +115,7 @@ test.describe('the phone', () => {
     await phone.setPermission('notifications', false);
     await expect(page.getByRole('alert')).toContainText('Notifications are off');
     await expect(page.getByText('Alarm volume is low')).toBeHidden();
-    await press(page, '2 more warnings');
+    await button(page, '2 more warnings').click();
     await expect(page.getByRole('dialog')).toHaveText(/Notifications.*Exact alarms.*Alarm volume is low/);
   });
 });
@@ -127,14 +125,14 @@ test.describe('Premium', () => {
     await phone.install(SUBSCRIBER);
     await phone.store.lapse();
     await expect(page.getByText('The first alarm to change is on Monday, April 5.')).toBeVisible();
-    await press(page, 'Renew');
+    await button(page, 'Renew').click();
     await expect(page).toHaveURL('/premium');
   });
 
   test("a rota's grace stays in view after the lapse is dismissed", async ({ page, phone }) => {
     await phone.install({ ...SUBSCRIBER, rules: [rotaRule('2027-03-01', 'DDNN')] });
     await phone.store.lapse();
-    await press(page, 'Dismiss');
+    await button(page, 'Dismiss').click();
     await expect(page.getByText('Your rota stops ringing after Mon, Mar 15')).toBeVisible();
     await expect(page.getByTestId(/day-time-2027-03-1[56]/)).toHaveText(['17:30', 'OFF']);
     await phone.store.grant('annual');
@@ -150,7 +148,7 @@ test.describe('Premium', () => {
     await phone.setClock('2027-03-30T12:00:00-04:00');
     await phone.advanceMinutes(1);
     await expect(page.getByText('Premium ends on Thursday, April 1')).toBeVisible();
-    await press(page, 'See the dates');
+    await button(page, 'See the dates').click();
     await expect(page.getByRole('dialog')).toHaveText(/Mon, Apr 5.*OFF instead of 5:00/);
   });
 });
@@ -161,7 +159,7 @@ test.describe('holidays', () => {
     phone,
   }) => {
     await phone.install({ ...DAILY, now: '2026-01-05T12:00:00-05:00' });
-    const previous = page.getByRole('button', { name: 'Previous month' });
+    const previous = button(page, 'Previous month');
     const before = await previous.boundingBox();
     await expect(page.getByText(/No holiday dates/)).toBeHidden();
     await previous.click();
@@ -174,7 +172,7 @@ test.describe('holidays', () => {
     await phone.setConditions({ locale: { region: 'CA', hour12: false, firstWeekday: 0 } });
     await phone.kill();
     await phone.open();
-    await expect(page.getByRole('button', { name: 'Choose your holiday region' })).toBeVisible();
+    await expect(button(page, 'Choose your holiday region')).toBeVisible();
   });
 
   for (const [region, title] of [
@@ -185,20 +183,20 @@ test.describe('holidays', () => {
   ]) {
     test(`in ${region}, "${title}" leads to the picker`, async ({ page, phone }) => {
       await phone.install({ ...DAILY, settings: { region } });
-      await press(page, title);
+      await button(page, title).click();
       await expect(page).toHaveURL('/settings/region');
     });
   }
 });
 
-for (const colorScheme of ['light', 'dark'] as const) {
+for (const colorScheme of THEMES) {
   test(`warnings are accessible in ${colorScheme}`, async ({ page, phone }) => {
     await page.emulateMedia({ colorScheme });
     await phone.install({ ...SUBSCRIBER, settings: { region: 'AQ' } });
     await phone.store.lapse();
     await phone.setPermission('notifications', false);
     await expectAccessible(page);
-    await press(page, '1 more warning');
+    await button(page, '1 more warning').click();
     await expectAccessible(page);
   });
 }

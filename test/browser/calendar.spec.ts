@@ -1,6 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
 
 import {
+  button,
+  cell,
+  cellTime,
   EVERY_DAY,
   expect,
   expectAccessible,
@@ -10,11 +13,12 @@ import {
   rotaRule,
   swipe,
   test,
+  THEMES,
   weekdayRule,
-  WEEKEND,
+  WHOLE_WEEK,
 } from './support';
 
-const WEEK = { ...MONDAY_NOON, rules: [weekdayRule(MON_TO_FRI, '06:30'), weekdayRule(WEEKEND, '08:00')] };
+const WEEK = { ...MONDAY_NOON, rules: WHOLE_WEEK };
 /** A month of six weeks, with holidays on the 1st and the 18th. */
 const JANUARY = { ...WEEK, now: '2027-01-07T21:18:00-05:00' };
 const EVERY_MARK = {
@@ -25,9 +29,6 @@ const EVERY_MARK = {
   extras: [{ id: 'nap', weekdays: [2], time: '14:00', label: 'Nap' }],
 };
 
-const button = (page: Page, name: string) => page.getByRole('button', { name });
-const cell = (page: Page, date: string) => page.getByTestId(`day-${date}`);
-const timeIn = (page: Page, date: string) => page.getByTestId(`day-time-${date}`);
 const boxOf = async (target: Locator) => (await target.boundingBox())!;
 const groundOf = (target: Locator) =>
   target.evaluate((element) => getComputedStyle(element.firstElementChild!).backgroundColor);
@@ -181,13 +182,13 @@ test.describe('the next-alarm card', () => {
     const firstRing = async () => (await phone.pending()).find(({ kind }) => kind === 'ring')?.at;
     await button(page, "I'm already up").dblclick();
     await expect(cell(page, '2027-03-02')).toHaveAccessibleName(/alarm 6:30 skipped/);
-    await expect(timeIn(page, '2027-03-02')).toHaveCSS('text-decoration-line', 'line-through');
+    await expect(cellTime(page, '2027-03-02')).toHaveCSS('text-decoration-line', 'line-through');
     await expect.poll(firstRing).toBe('2027-03-03T11:30:00.000Z');
 
     await phone.kill();
     await phone.open();
     await button(page, 'Undo').click();
-    await expect(timeIn(page, '2027-03-02')).toHaveCSS('text-decoration-line', 'none');
+    await expect(cellTime(page, '2027-03-02')).toHaveCSS('text-decoration-line', 'none');
     await expect.poll(firstRing).toBe('2027-03-02T11:30:00.000Z');
   });
 
@@ -250,8 +251,8 @@ test.describe('layout', () => {
       ['2027-03-02', '12:15a'],
       ['2027-03-03', '10:30p'],
     ]) {
-      await expect(timeIn(page, date)).toHaveText(text);
-      const { width, height } = await boxOf(timeIn(page, date));
+      await expect(cellTime(page, date)).toHaveText(text);
+      const { width, height } = await boxOf(cellTime(page, date));
       expect([width <= 40, height < 24]).toEqual([true, true]);
       expect(await boxOf(cell(page, date))).toMatchObject({ width: 44, height: 44 });
     }
@@ -268,7 +269,7 @@ for (const name of ['Rules', 'Settings']) {
   });
 }
 
-for (const colorScheme of ['light', 'dark'] as const) {
+for (const colorScheme of THEMES) {
   test(`the Calendar is accessible in ${colorScheme}`, async ({ page, phone }) => {
     await page.emulateMedia({ colorScheme });
     await phone.install(MONDAY_NOON);

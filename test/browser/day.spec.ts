@@ -1,21 +1,30 @@
 import {
+  button,
+  cards,
+  dialogButton,
   EVERY_DAY,
   expect,
   expectAccessible,
+  expectTitle,
+  FREE,
   holidayRule,
   nthWeekRule,
+  openDay,
+  PREMIUM,
   rotaRule,
   test,
-  WEEKEND,
+  THEMES,
+  toggle,
   weekdayRule,
+  WEEKDAYS,
+  WEEKEND,
 } from './support';
-import { button, cards, dialogButton, FREE, openDay, PREMIUM, WEEKDAYS } from './support/day';
 
 test('an alarm names its rule and what it outranks, and leads to that rule', async ({ page, phone }) => {
   const second = nthWeekRule([2], 5, '05:30');
   await phone.install({ ...PREMIUM, rules: [WEEKDAYS, second] });
   await openDay(page, '2027-03-12');
-  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Friday, March 12');
+  await expectTitle(page, 'Friday, March 12');
   await expect(cards(page)).toHaveText('5:30From your 2nd Friday ruleOutranks your Mon–Fri rule (6:30).');
   await cards(page).click();
   await expect(page).toHaveURL(`/rule/${second.id}`);
@@ -45,12 +54,12 @@ test('"I work this holiday" brings the alarm back, next year too', async ({ page
   await expect(page.getByText('Memorial Day')).toBeVisible();
   await expect(cards(page)).toContainText('OFFFrom your holiday rule');
 
-  const worked = page.getByRole('switch', { name: 'I work this holiday' });
+  const worked = toggle(page, 'I work this holiday');
   await worked.click();
   await expect(cards(page)).toHaveText('6:30From your Mon–Fri rule');
 
   await page.goto('/day/2028-05-29');
-  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Monday, May 29, 2028');
+  await expectTitle(page, 'Monday, May 29, 2028');
   await expect(worked).toBeChecked();
 });
 
@@ -201,7 +210,7 @@ test('a link with a bad date or an unknown extra gets a proper screen', async ({
   await expect(page).toHaveURL('/');
 });
 
-for (const theme of ['light', 'dark'] as const) {
+for (const theme of THEMES) {
   test(`Day Detail is accessible in the ${theme} theme`, async ({ page, phone }) => {
     await phone.install({
       ...FREE,

@@ -1,9 +1,20 @@
 import type { Page } from '@playwright/test';
 
-import { EVERY_DAY, expect, expectAccessible, MONDAY_NOON, type Phone, test, weekdayRule } from './support';
-import { row, tapThrough } from './support/settings';
+import {
+  cell,
+  cellTime,
+  EVERY_DAY,
+  expect,
+  expectAccessible,
+  MONDAY_NOON,
+  type Phone,
+  row,
+  tapThrough,
+  test,
+  tuesday,
+  weekdayRule,
+} from './support';
 
-const TUESDAY_ALARM = '2027-03-02T06:30:00-05:00';
 const reportRegion = (phone: Phone, region: unknown) =>
   phone.setConditions({ locale: { region: region as string, hour12: false, firstWeekday: 0 } });
 
@@ -28,7 +39,7 @@ for (const [platform, colorScheme] of [
       await expect(page.getByRole('heading', { name: 'Nothing to fetch here' })).toBeVisible();
       await expectAccessible(page);
       await tapThrough(page, 'Go to the Calendar');
-      await expect(page.getByTestId('day-2027-03-01')).toBeVisible();
+      await expect(cell(page, '2027-03-01')).toBeVisible();
     });
 
     test('the error screen stops an alarm, and trying again brings the app back', async ({
@@ -40,14 +51,14 @@ for (const [platform, colorScheme] of [
       await breakAScreen(page, phone, consoleErrors);
       await expectAccessible(page);
 
-      await phone.advanceTo(TUESDAY_ALARM);
+      await phone.advanceTo(tuesday('06:30'));
       expect((await phone.status()).playing).not.toBeNull();
       await expectAccessible(page);
       await tapThrough(page, 'Stop');
       await expect.poll(async () => (await phone.status()).playing).toBeNull();
 
       await tapThrough(page, 'Try again');
-      await expect(page.getByTestId('day-time-2027-03-03')).toBeVisible();
+      await expect(cellTime(page, '2027-03-03')).toBeVisible();
     });
 
     test('on the error screen a Serious Alarm still ends by walking', async ({
@@ -58,7 +69,7 @@ for (const [platform, colorScheme] of [
       const rules = [weekdayRule(EVERY_DAY, '06:30', { serious: true })];
       await phone.install({ ...MONDAY_NOON, platform, rules, settings: { stepGoal: 50 } });
       await breakAScreen(page, phone, consoleErrors);
-      await phone.advanceTo(TUESDAY_ALARM);
+      await phone.advanceTo(tuesday('06:30'));
       await expect(row(page, 'Stop')).toBeHidden();
       await tapThrough(page, 'Start walking');
       await phone.walk(20);

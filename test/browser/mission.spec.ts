@@ -1,7 +1,19 @@
 import type { Page } from '@playwright/test';
 
-import { expect, expectAccessible, test } from './support';
-import { button, heading, PLATFORMS, ring, SERIOUS, startMission, THEMES, tuesday } from './support/waking';
+import {
+  button,
+  expect,
+  expectAccessible,
+  heading,
+  PLATFORMS,
+  ring,
+  screen,
+  SERIOUS,
+  startMission,
+  test,
+  THEMES,
+  tuesday,
+} from './support';
 
 const NOT_CHARGED = 'No Serious use was charged';
 const NOT_COUNTING = "Steps aren't counting";
@@ -120,7 +132,7 @@ test('progress is announced at milestones, not at every step', async ({ page, ph
   for (let steps = 10; steps < 100; steps += 10) {
     await phone.walk(10);
     await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', String(steps));
-    spoken.add(await page.getByRole('main').getByRole('status').textContent());
+    spoken.add(await screen(page).getByRole('status').textContent());
   }
   expect([...spoken]).toEqual([
     'Help the pup fetch the sun',
@@ -202,7 +214,7 @@ for (const [reason, title] of [
       await expect(page).toHaveURL('/mission');
       if (found === 'on the walk') await block();
 
-      await expect(page.getByRole('main').getByText(title)).toBeVisible();
+      await expect(screen(page).getByText(title)).toBeVisible();
       await expect(page.getByText(NOT_CHARGED)).toBeVisible();
       await expect(page.getByRole('button')).toHaveText(FALLBACK_BUTTONS);
       await button(page, 'Open settings').click();
@@ -222,7 +234,7 @@ test('the fallback stays true after an earlier Mission, and once motion is allow
   await phone.walk(100);
   await phone.setPermission('motion', false);
   await phone.advanceTo(tuesday('08:00'));
-  await expect(page.getByRole('main').getByText('Motion permission is off')).toBeVisible();
+  await expect(screen(page).getByText('Motion permission is off')).toBeVisible();
   await expect(page.getByText(NOT_CHARGED)).toHaveCount(0);
   expect(await phone.uses()).toHaveLength(1);
   await phone.setPermission('motion', true);

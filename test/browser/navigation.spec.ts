@@ -1,7 +1,22 @@
 import type { Locator } from '@playwright/test';
 
-import { expect, MONDAY_NOON, swipe, test } from './support';
-import { button, followLink, heading, REGULAR, ring, SERIOUS, startMission, tuesday } from './support/waking';
+import {
+  button,
+  cell,
+  expect,
+  field,
+  followLink,
+  FREE,
+  heading,
+  MONDAY_NOON,
+  ring,
+  screen,
+  SERIOUS,
+  startMission,
+  swipe,
+  test,
+  tuesday,
+} from './support';
 
 /** Taps `target`, and the same spot again the moment that it has gone. */
 function doubleTap(target: Locator) {
@@ -19,7 +34,7 @@ test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 for (const route of ['/ringing', '/mission']) {
   test(`with nothing ringing, ${route} leads to the Calendar`, async ({ page, phone }) => {
-    await phone.install(REGULAR);
+    await phone.install(FREE);
     await page.goto(route);
     await expect(page).toHaveURL('/');
     await followLink(page, route);
@@ -33,7 +48,7 @@ for (const route of ['/ringing', '/mission']) {
       'browser back': () => page.goBack(),
       'browser back again': () => page.goBack(),
       Escape: () => page.keyboard.press('Escape'),
-      'a swipe': () => swipe(page.getByRole('main'), 'right', 'mouse'),
+      'a swipe': () => swipe(screen(page), 'right', 'mouse'),
       'a link': () => followLink(page, '/alarm-check'),
       'a link home': () => followLink(page, '/'),
       'a broken link': () => followLink(page, '/nowhere'),
@@ -56,7 +71,7 @@ for (const route of ['/ringing', '/mission']) {
 }
 
 test('a ring leaves back to where the user was, and Back works from there', async ({ page, phone }) => {
-  await phone.install(REGULAR);
+  await phone.install(FREE);
   await page.goto('/alarm-check');
   await phone.advanceTo(tuesday('06:30'));
   await expect(button(page, 'Test alarm')).toBeHidden();
@@ -71,9 +86,9 @@ test('a draft and its open dialog wait under a ring, browser back and a whole Mi
   phone,
 }) => {
   await phone.install({ ...SERIOUS, owns: 'lifetime' });
-  await page.getByTestId('day-2027-03-12').click();
+  await cell(page, '2027-03-12').click();
   await button(page, 'Add extra alarm').click();
-  const label = page.getByRole('textbox', { name: 'Label' });
+  const label = field(page, 'Label');
   await label.fill('Half typed');
   await button(page, 'Close').click();
 
@@ -101,7 +116,7 @@ test('a Mission outlives its rule', async ({ page, phone }) => {
 });
 
 test('a double tap on Stop does not press what lies beneath', async ({ page, phone }) => {
-  await phone.install(REGULAR);
+  await phone.install(FREE);
   await page.goto('/alarm-check');
   await phone.advanceTo(tuesday('06:30'));
   await doubleTap(button(page, 'Stop'));
@@ -129,19 +144,19 @@ test('a first run opens on Onboarding whatever the link', async ({ page, phone }
 });
 
 test('Onboarding cannot be reached once it is done', async ({ page, phone }) => {
-  await phone.install(REGULAR);
+  await phone.install(FREE);
   await page.goto('/onboarding');
   await expect(page).toHaveURL('/');
 });
 
 test('an alarm rings over Onboarding', async ({ page, phone }) => {
-  await ring(phone, { ...REGULAR, firstRun: true });
+  await ring(phone, { ...FREE, firstRun: true });
   await button(page, 'Stop').click();
   await expect(page).toHaveURL('/onboarding');
 });
 
 test('unreadable settings open the Calendar, not Onboarding', async ({ page, phone }) => {
-  await phone.install(REGULAR);
+  await phone.install(FREE);
   await phone.kill();
   await phone.faults.fail('storage.get');
   await phone.open();

@@ -1,5 +1,18 @@
-import { expect, expectAccessible, MONDAY_NOON, swipe, test } from './support';
-import { expectTitle, row, searchRegions, tapThrough } from './support/settings';
+import {
+  cell,
+  cellTime,
+  expect,
+  expectAccessible,
+  expectTitle,
+  MONDAY_NOON,
+  row,
+  screen,
+  searchRegions,
+  swipe,
+  tapThrough,
+  test,
+  toast,
+} from './support';
 
 const FIRST_RUN = { ...MONDAY_NOON, firstRun: true };
 const TO_ACCESS = ['Continue', 'Continue'];
@@ -20,7 +33,7 @@ for (const [platform, topic, ask, reason] of [
       await tapThrough(page, 'Allow notifications', ask);
       await expect(page.getByTestId(`access-${topic}`)).toContainText('OK');
       await tapThrough(page, 'Continue', 'Get started');
-      await expect(page.getByTestId('day-time-2027-03-02')).toHaveText('OFF');
+      await expect(cellTime(page, '2027-03-02')).toHaveText('OFF');
       const { calls } = await phone.log();
       expect([calls['access.request'], calls['motion.request']]).toEqual([2, undefined]);
 
@@ -35,7 +48,7 @@ for (const [platform, topic, ask, reason] of [
       await phone.install({ ...FIRST_RUN, platform });
       await tapThrough(page, ...TO_ACCESS, 'Allow notifications', ask, 'Continue', 'Get started');
       await tapThrough(page, 'Create your weekly rule', 'Mon–Fri at 6:30');
-      await expect(page.getByTestId('toast')).toContainText('Next alarm tomorrow at 6:30');
+      await expect(toast(page)).toContainText('Next alarm tomorrow at 6:30');
       await phone.advanceMinutes(1);
       await phone.kill();
       await phone.advanceTo('2027-03-02T06:30:00-05:00');
@@ -79,7 +92,7 @@ for (const [platform, topic, ask, reason] of [
       await tapThrough(page, ...TO_REGION, 'Choose your region', 'Northern Ireland', 'Use this region');
       await expect(row(page, 'Holiday region')).toContainText('Northern Ireland, United Kingdom');
       await tapThrough(page, 'Get started');
-      await expect(page.getByTestId('day-2027-03-17')).toHaveAccessibleName(/holiday/);
+      await expect(cell(page, '2027-03-17')).toHaveAccessibleName(/holiday/);
     });
   });
 }
@@ -88,7 +101,7 @@ test('says that silent mode mutes alarms where no permission can change it', asy
   await phone.install({ ...FIRST_RUN, conditions: { silentModeSupported: false } });
   await tapThrough(page, ...TO_ACCESS, 'Allow notifications');
   await expect(page.getByTestId('access-silentMode')).toContainText('Silent mode mutes alarms');
-  await expect(page.getByRole('main').getByRole('button')).toHaveText(['Back', 'Continue']);
+  await expect(screen(page).getByRole('button')).toHaveText(['Back', 'Continue']);
 });
 
 test('keeps the phone’s region as it was shown', async ({ page, phone }) => {
@@ -101,7 +114,7 @@ test('keeps the phone’s region as it was shown', async ({ page, phone }) => {
 
   await phone.setConditions({ locale: { region: 'US', hour12: false, firstWeekday: 0 } });
   await phone.advanceMinutes(1);
-  await expect(page.getByTestId('day-2027-03-26')).toHaveAccessibleName(/holiday/);
+  await expect(cell(page, '2027-03-26')).toHaveAccessibleName(/holiday/);
 });
 
 for (const [region, notice, finish] of [
@@ -174,7 +187,7 @@ test('a failed save says so and keeps the chosen region', async ({ page, phone }
   await searchRegions(page, 'japan');
   await phone.faults.fail('storage.set');
   await tapThrough(page, 'Japan', 'Use this region', 'Get started');
-  await expect(page.getByTestId('toast')).toContainText("That wasn't saved");
+  await expect(toast(page)).toContainText("That wasn't saved");
 
   await phone.faults.clear();
   await tapThrough(page, 'Get started', 'Settings');

@@ -1,24 +1,31 @@
 import type { Page } from '@playwright/test';
 
-import { expect, expectAccessible, rotaRule, test } from './support';
 import {
   back,
   button,
   buyPremium,
   cards,
+  cell,
   cellTime,
   dialogButton,
+  expect,
+  expectAccessible,
+  field,
   FREE,
   openDay,
   PREMIUM,
+  radio,
+  rotaRule,
+  save,
+  test,
+  THEMES,
+  toggle,
   typeTime,
-} from './support/day';
+} from './support';
 
 const TWELFTH = '2027-03-12';
 
-const label = (page: Page) => page.getByRole('textbox', { name: 'Label' });
-const radio = (page: Page, name: string) => page.getByRole('radio', { name });
-const save = (page: Page) => button(page, 'Save').click();
+const label = (page: Page) => field(page, 'Label');
 
 async function openEditor(page: Page, action: 'Override this day' | 'Add extra alarm') {
   await openDay(page, TWELFTH);
@@ -68,7 +75,7 @@ test('acceptance check 6: overriding the 12th to 5:00 changes only the 12th', as
 test('an override can be OFF, and the day can return to its rule', async ({ page, phone }) => {
   await phone.install(PREMIUM);
   await openEditor(page, 'Override this day');
-  await page.getByRole('switch', { name: 'Ring' }).click();
+  await toggle(page, 'Ring').click();
   await save(page);
   await expect(cards(page)).toContainText('OFFFrom your override');
   await button(page, 'Return to the rule').click();
@@ -80,7 +87,7 @@ test("an override turns Serious on, and turning it off also clears the date's ow
   page,
   phone,
 }) => {
-  const byDate = page.getByRole('switch', { name: 'Serious on this date' });
+  const byDate = toggle(page, 'Serious on this date');
   await phone.install({ ...PREMIUM, seriousDates: [{ date: TWELFTH, enabled: true }] });
   await openEditor(page, 'Override this day');
   await expect(radio(page, 'As the rule')).toBeChecked();
@@ -139,7 +146,7 @@ test('an extra alarm is added, moved to another date and deleted', async ({ page
   await expect(cards(page)).toHaveCount(1);
   await back(page);
   await expect(cellTime(page, '2027-03-13')).toHaveText('OFF');
-  await expect(page.getByTestId('day-2027-03-13')).toContainText('+1');
+  await expect(cell(page, '2027-03-13')).toContainText('+1');
 
   await openDay(page, '2027-03-13');
   await cards(page).last().click();
@@ -163,7 +170,7 @@ test('a weekly extra needs a day, and follows a Serious date unless it is always
 
   await weekday('Wednesday').click();
   await expect(page.getByText('Next: Wed, Mar 3 (Serious) · Wed, Mar 10 · Wed, Mar 17')).toBeVisible();
-  await page.getByRole('switch', { name: 'Always regular' }).click();
+  await toggle(page, 'Always regular').click();
   await save(page);
   await back(page);
   await openDay(page, '2027-03-03');
@@ -217,7 +224,7 @@ for (const [collection, link] of [
   });
 }
 
-for (const theme of ['light', 'dark'] as const) {
+for (const theme of THEMES) {
   test(`both editors are accessible in the ${theme} theme`, async ({ page, phone }) => {
     await phone.install({ ...PREMIUM, settings: { theme }, rules: [rotaRule('2027-03-01', 'DDNNOOOO')] });
     await openEditor(page, 'Override this day');

@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { EVERY_DAY, expect, expectAccessible, MONDAY_NOON, test, weekdayRule } from './support';
+import { DAILY, expect, expectAccessible, test } from './support';
 
-const DAILY = { ...MONDAY_NOON, rules: [weekdayRule(EVERY_DAY, '06:30')] };
 const FIRST_RING = '2027-03-02T11:30:00.000Z';
 
 const route = (page: Page) => page.evaluate(() => location.pathname);

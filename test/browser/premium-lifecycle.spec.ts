@@ -2,16 +2,22 @@ import type { Page } from '@playwright/test';
 import { DateTime } from 'luxon';
 
 import {
+  buy,
+  cell,
+  cellTime,
   EVERY_DAY,
+  exactButton,
   expect,
   MONDAY_NOON,
   nthWeekRule,
+  openPremium,
   type Phone,
+  PLATFORMS,
   rotaRule,
+  screen,
   test,
   weekdayRule,
 } from './support';
-import { button, buy, openPremium } from './support/premium';
 
 /** Bought at noon on 1 March, a month runs out at 13:00 on 1 April. Each Premium record falls in the week after. */
 const RECORDS = {
@@ -36,10 +42,10 @@ async function ringsOn(phone: Phone, dates: string[]) {
 
 /** The Calendar, which must be on show, and the phone's pending notifications. */
 async function expectAlarms(page: Page, phone: Phone, tier: keyof typeof ALARMS) {
-  await expect(page.getByTestId(`day-${DATES[0]}`)).toBeVisible();
+  await expect(cell(page, DATES[0])).toBeVisible();
   for (const [index, [first = 'OFF', ...extras]] of ALARMS[tier].entries()) {
-    await expect(page.getByTestId(`day-time-${DATES[index]}`)).toHaveText(first);
-    await expect(page.getByTestId(`day-${DATES[index]}`).getByText('+1')).toHaveCount(extras.length);
+    await expect(cellTime(page, DATES[index])).toHaveText(first);
+    await expect(cell(page, DATES[index]).getByText('+1')).toHaveCount(extras.length);
   }
   await expect(page.getByTestId('ad-banner')).toHaveCount(tier === 'free' ? 1 : 0);
   await expect.poll(() => ringsOn(phone, DATES)).toEqual(ALARMS[tier]);
@@ -66,18 +72,18 @@ async function passOnboarding(page: Page, phone: Phone) {
   for (const name of ['notifications', 'exactAlarms', 'criticalAlerts'] as const)
     await phone.setPermission(name, true);
   await expect(async () => {
-    if (await button(page, 'Continue').isVisible()) await button(page, 'Continue').click();
-    expect(await button(page, 'Get started').isVisible()).toBe(true);
+    if (await exactButton(page, 'Continue').isVisible()) await exactButton(page, 'Continue').click();
+    expect(await exactButton(page, 'Get started').isVisible()).toBe(true);
   }).toPass();
-  await button(page, 'Get started').click();
+  await exactButton(page, 'Get started').click();
 }
 
 async function backToCalendar(page: Page) {
-  await button(page, 'Close').click();
-  await button(page, 'Back').click();
+  await exactButton(page, 'Close').click();
+  await exactButton(page, 'Back').click();
 }
 
-for (const platform of ['ios', 'android'] as const) {
+for (const platform of PLATFORMS) {
   const IN_MARCH = { ...MONDAY_NOON, ...RECORDS, platform };
   const IN_APRIL = { ...IN_MARCH, now: DAY_AFTER_EXPIRY };
 
@@ -87,20 +93,20 @@ for (const platform of ['ios', 'android'] as const) {
       await expectAlarms(page, phone, 'free');
       await openPremium(page);
       await buy(page, phone, 'monthly');
-      await button(page, 'Back').click();
+      await exactButton(page, 'Back').click();
       await expectAlarms(page, phone, 'premium');
 
       await phone.store.lapse();
       await expectLapsed(page, phone);
 
       await openPremium(page);
-      await expect(page.getByRole('main')).toContainText(
+      await expect(screen(page)).toContainText(
         '1 date override, 1 extra alarm, 1 nth-week rule and 1 time-off period',
       );
       await buy(page, phone, 'annual');
-      await button(page, 'Back').click();
+      await exactButton(page, 'Back').click();
       await expectAlarms(page, phone, 'premium');
-      await expect(page.getByRole('main')).not.toContainText('Premium has ended');
+      await expect(screen(page)).not.toContainText('Premium has ended');
     });
 
     test('reinstall and restore', async ({ page, phone }) => {
@@ -108,19 +114,19 @@ for (const platform of ['ios', 'android'] as const) {
       await phone.faults.fail('billing.getEntitlement');
       await phone.reinstall();
       await passOnboarding(page, phone);
-      await button(page, 'Settings').click();
+      await exactButton(page, 'Settings').click();
       // Only iOS keeps its keychain.
-      await expect(button(page, /^Premium/)).toContainText(platform === 'ios' ? 'Lifetime' : 'Free');
-      await button(page, /^Restore purchases/).click();
-      await expect(button(page, /^Premium/)).toContainText('Lifetime');
-      await button(page, 'Back').click();
+      await expect(exactButton(page, /^Premium/)).toContainText(platform === 'ios' ? 'Lifetime' : 'Free');
+      await exactButton(page, /^Restore purchases/).click();
+      await expect(exactButton(page, /^Premium/)).toContainText('Lifetime');
+      await exactButton(page, 'Back').click();
       expect(await phone.pending()).toEqual([]);
 
-      await page.getByTestId('day-2027-04-04').click();
-      await button(page, /^Override this day/).click();
-      await button(page, 'Save').click();
-      await button(page, 'Back').click();
-      await expect(page.getByTestId('day-time-2027-04-04')).toHaveText('6:30');
+      await cell(page, '2027-04-04').click();
+      await exactButton(page, /^Override this day/).click();
+      await exactButton(page, 'Save').click();
+      await exactButton(page, 'Back').click();
+      await expect(cellTime(page, '2027-04-04')).toHaveText('6:30');
       await expect(page.getByTestId('ad-banner')).toHaveCount(0);
       await expect.poll(() => ringsOn(phone, DATES)).toEqual([['6:30'], [], [], []]);
     });
@@ -141,7 +147,7 @@ for (const platform of ['ios', 'android'] as const) {
       await reopenAt(phone, DAY_AFTER_EXPIRY);
       await expectAlarms(page, phone, 'premium');
       await openPremium(page);
-      await expect(page.getByRole('main')).toContainText('payment method in the store before Apr 17');
+      await expect(screen(page)).toContainText('payment method in the store before Apr 17');
       await phone.store.fixPayment();
       await expect(page.getByTestId('plan')).toContainText('Renews on May 2');
       expect(await lapseNotices(phone)).toEqual([]);
@@ -192,8 +198,8 @@ for (const platform of ['ios', 'android'] as const) {
         rules: [rotaRule('2027-03-01', 'DN')],
       });
       await phone.store.lapse();
-      await expect(page.getByTestId('day-time-2027-03-15')).toHaveText('5:30');
-      await expect(page.getByTestId('day-time-2027-03-16')).toHaveText('OFF');
+      await expect(cellTime(page, '2027-03-15')).toHaveText('5:30');
+      await expect(cellTime(page, '2027-03-16')).toHaveText('OFF');
       expect(await ringsOn(phone, ['2027-03-15', '2027-03-16'])).toEqual([['5:30'], []]);
       expect(await lapseNotices(phone)).toEqual([expect.stringContaining('Tuesday, March 16')]);
     });

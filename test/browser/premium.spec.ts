@@ -2,10 +2,24 @@ import type { Page } from '@playwright/test';
 
 import type { Setup } from '@/dev/phone/setup';
 
-import { EVERY_DAY, expect, expectAccessible, MONDAY_NOON, type Phone, test, weekdayRule } from './support';
-import { button, buy, openPremium, premiumTitle } from './support/premium';
+import {
+  buy,
+  cell,
+  DAILY,
+  exactButton,
+  expect,
+  expectAccessible,
+  field,
+  MONDAY_NOON,
+  openPremium,
+  type Phone,
+  premiumTitle,
+  screen,
+  test,
+  THEMES,
+  toast,
+} from './support';
 
-const DAILY = { ...MONDAY_NOON, rules: [weekdayRule(EVERY_DAY, '06:30')] };
 const PRODUCTS = [
   {
     product: 'monthly',
@@ -27,9 +41,7 @@ const PRODUCTS = [
   },
 ] as const;
 
-const screen = (page: Page) => page.getByRole('main');
-const toast = (page: Page) => page.getByTestId('toast');
-const settingsRow = (page: Page) => button(page, /^Premium/);
+const settingsRow = (page: Page) => exactButton(page, /^Premium/);
 
 async function start(page: Page, phone: Phone, setup: Setup = {}) {
   await phone.install({ ...DAILY, ...setup });
@@ -38,8 +50,8 @@ async function start(page: Page, phone: Phone, setup: Setup = {}) {
 
 async function tryOverride(page: Page, phone: Phone) {
   await phone.install(DAILY);
-  await page.getByTestId('day-2027-03-12').click();
-  await button(page, /^Override this day/).click();
+  await cell(page, '2027-03-12').click();
+  await exactButton(page, /^Override this day/).click();
 }
 
 /** Keeps one of the store's calls waiting. Returns the way to let it through. */
@@ -60,13 +72,13 @@ for (const { product, label, terms, plan } of PRODUCTS) {
       await page.getByTestId(`offer-${product}`).click();
       await expect(page.getByTestId(`offer-${product}`)).toBeChecked();
       await expect(screen(page)).toContainText(terms);
-      await button(page, label).click();
-      await button(page, 'Confirm').click();
+      await exactButton(page, label).click();
+      await exactButton(page, 'Confirm').click();
 
       await expect(toast(page)).toContainText('Welcome to Premium');
       await expect(settingsRow(page)).toContainText(plan);
-      await button(page, 'Back').click();
-      await expect(page.getByTestId('day-2027-03-12')).toBeVisible();
+      await exactButton(page, 'Back').click();
+      await expect(cell(page, '2027-03-12')).toBeVisible();
       await expect(page.getByTestId('ad-banner')).toHaveCount(0);
     });
 
@@ -93,7 +105,7 @@ for (const { product, label, terms, plan } of PRODUCTS) {
       await start(page, phone);
       await buy(page, phone, product, 'pending');
       await expect(screen(page)).toContainText('Your purchase is pending');
-      await button(page, 'Close').click();
+      await exactButton(page, 'Close').click();
       await expect(settingsRow(page)).toContainText('Free');
       await settingsRow(page).click();
       await expect(premiumTitle(page)).toBeVisible();
@@ -138,8 +150,8 @@ test.describe('the offers', () => {
       await expect(page.getByRole('listitem')).toHaveCount(7);
       await expect(page.getByRole('listitem').first()).toContainText(first);
     }
-    await button(page, 'Close').click();
-    await expect(page.getByTestId('day-2027-03-12')).toBeVisible();
+    await exactButton(page, 'Close').click();
+    await expect(cell(page, '2027-03-12')).toBeVisible();
   });
 
   test('load, give up on a silent store, and come with Retry', async ({ page, phone }) => {
@@ -149,7 +161,7 @@ test.describe('the offers', () => {
     await expect(page.getByRole('progressbar', { name: 'Loading prices' })).toBeVisible();
     await phone.advanceMinutes(1);
     await expect(page.getByRole('alert')).toContainText("Couldn't load the prices");
-    await button(page, 'Retry').click();
+    await exactButton(page, 'Retry').click();
     await expect(page.getByRole('progressbar', { name: 'Loading prices' })).toBeVisible();
     await release();
     await expect(page.getByRole('radio')).toHaveCount(3);
@@ -163,7 +175,7 @@ test.describe('the offers', () => {
     await expect(screen(page)).toContainText("You're offline");
     await expect(page.getByTestId('purchase')).toHaveCount(0);
     await phone.store.setOnline(true);
-    await button(page, 'Retry').click();
+    await exactButton(page, 'Retry').click();
     await expect(page.getByRole('alert')).toContainText("Couldn't load the prices");
 
     await phone.background();
@@ -192,11 +204,11 @@ test.describe('the offers', () => {
     await start(page, phone);
     await page.getByTestId('offer-lifetime').press('Space');
     for (const name of ['Terms', 'Privacy']) {
-      await button(page, name).click();
+      await exactButton(page, name).click();
       await expect(page).toHaveURL(`/settings/${name.toLowerCase()}`);
-      await button(page, 'Back').click();
+      await exactButton(page, 'Back').click();
     }
-    await expect(button(page, 'Pay $29.99 once')).toBeVisible();
+    await expect(exactButton(page, 'Pay $29.99 once')).toBeVisible();
   });
 });
 
@@ -211,36 +223,36 @@ test.describe('going back', () => {
     await release();
     await expect(page).toHaveURL(/override\/2027-03-12/);
     expect((await phone.log()).calls['billing.purchase']).toBe(1);
-    await button(page, 'Close').click();
+    await exactButton(page, 'Close').click();
     await expect(page).toHaveURL('/day/2027-03-12');
   });
 
   test('closing without buying forgets what was tried', async ({ page, phone }) => {
     await tryOverride(page, phone);
-    await button(page, 'Close').click();
+    await exactButton(page, 'Close').click();
     await expect(page).toHaveURL('/day/2027-03-12');
     await phone.store.grant('annual');
-    await button(page, /^Add extra alarm/).click();
-    await button(page, 'Save').click();
-    await expect(button(page, /^Override this day/)).toBeVisible();
+    await exactButton(page, /^Add extra alarm/).click();
+    await exactButton(page, 'Save').click();
+    await expect(exactButton(page, /^Override this day/)).toBeVisible();
     await expect(page).toHaveURL('/day/2027-03-12');
   });
 
   test('a draft is intact after the purchase', async ({ page, phone }) => {
     await phone.install(MONDAY_NOON);
     await page.goto('/extra/new?date=2027-03-12');
-    await page.getByRole('textbox', { name: 'Label' }).fill('School run');
-    await button(page, 'Save').click();
+    await field(page, 'Label').fill('School run');
+    await exactButton(page, 'Save').click();
     await buy(page, phone, 'monthly');
-    await expect(page.getByRole('textbox', { name: 'Label' })).toHaveValue('School run');
-    await button(page, 'Save').click();
-    await expect(page.getByTestId('day-2027-03-12')).toContainText('+1');
+    await expect(field(page, 'Label')).toHaveValue('School run');
+    await exactButton(page, 'Save').click();
+    await expect(cell(page, '2027-03-12')).toContainText('+1');
   });
 
   test('an alarm over the screen keeps ringing, and the return waits for it', async ({ page, phone }) => {
     await tryOverride(page, phone);
     await buy(page, phone, 'annual', null);
-    await expect(button(page, 'Confirm')).toBeVisible();
+    await expect(exactButton(page, 'Confirm')).toBeVisible();
     await phone.jumpToNextAlarm();
     await phone.store.closeSheet('purchased');
     await expect.poll(() => phone.stored('entitlement')).toContain('annual');
@@ -248,7 +260,7 @@ test.describe('going back', () => {
     await expect(toast(page)).toHaveCount(0);
     expect((await phone.status()).playing).not.toBeNull();
 
-    await button(page, 'Stop').click();
+    await exactButton(page, 'Stop').click();
     await expect(page).toHaveURL(/override\/2027-03-12/);
     await expect(toast(page)).toContainText('Welcome to Premium');
   });
@@ -256,21 +268,21 @@ test.describe('going back', () => {
   test('an approval does not close the Terms that are being read', async ({ page, phone }) => {
     await tryOverride(page, phone);
     await buy(page, phone, 'annual', 'pending');
-    await button(page, 'Terms').click();
+    await exactButton(page, 'Terms').click();
     await phone.store.approvePending();
     await expect(page).toHaveURL('/settings/terms');
-    await button(page, 'Back').click();
+    await exactButton(page, 'Back').click();
     await expect(page).toHaveURL(/override\/2027-03-12/);
   });
 
   test('an approval on another screen opens the locks there', async ({ page, phone }) => {
     await tryOverride(page, phone);
     await buy(page, phone, 'monthly', 'pending');
-    await button(page, 'Close').click();
-    await expect(button(page, /^Override this day/)).toContainText('Premium');
+    await exactButton(page, 'Close').click();
+    await expect(exactButton(page, /^Override this day/)).toContainText('Premium');
     await phone.store.approvePending();
     await expect(toast(page)).toContainText('Welcome to Premium');
-    await expect(button(page, /^Override this day/)).not.toContainText('Premium');
+    await expect(exactButton(page, /^Override this day/)).not.toContainText('Premium');
     await expect(page).toHaveURL('/day/2027-03-12');
   });
 
@@ -282,10 +294,10 @@ test.describe('going back', () => {
       await start(page, phone);
       const release = await slowStore(page, 'purchase');
       await buy(page, phone, 'lifetime', outcome);
-      await button(page, 'Close').click();
+      await exactButton(page, 'Close').click();
       await settingsRow(page).click();
-      await expect(button(page, 'Pay $29.99 once')).toHaveAttribute('aria-busy', 'true');
-      await button(page, 'Close').click();
+      await expect(exactButton(page, 'Pay $29.99 once')).toHaveAttribute('aria-busy', 'true');
+      await exactButton(page, 'Close').click();
       await expect(page).toHaveURL('/settings');
       await release();
       await expect(toast(page)).toContainText(words);
@@ -299,7 +311,7 @@ test.describe('restoring', () => {
     test(`${route} gives each result`, async ({ page, phone }) => {
       await phone.install(DAILY);
       await page.goto(route);
-      const restore = button(page, /^Restore purchases/);
+      const restore = exactButton(page, /^Restore purchases/);
       await restore.click();
       await expect(screen(page)).toContainText('Nothing to restore');
       await phone.faults.fail('billing.restore', { times: 1 });
@@ -322,7 +334,7 @@ test.describe('restoring', () => {
 
   test('a result does not outlive the state that it describes', async ({ page, phone }) => {
     await start(page, phone, { owns: 'monthly' });
-    await button(page, 'Restore purchases').click();
+    await exactButton(page, 'Restore purchases').click();
     await expect(screen(page)).toContainText('Premium is restored');
     await phone.store.lapse();
     await expect(screen(page)).toContainText('Premium ended on Mar 1');
@@ -349,7 +361,7 @@ test.describe('an owner', () => {
   test('who buys lifetime is told to cancel the plan, until they have', async ({ page, phone }) => {
     await page.setViewportSize({ width: 320, height: 568 });
     await start(page, phone, { owns: 'annual' });
-    await button(page, 'Privacy').scrollIntoViewIfNeeded();
+    await exactButton(page, 'Privacy').scrollIntoViewIfNeeded();
     await page.getByTestId('offer-lifetime').click();
     await expect(screen(page)).toContainText('It does not end your annual plan');
     await buy(page, phone, 'lifetime');
@@ -357,17 +369,17 @@ test.describe('an owner', () => {
     await expect(page.getByText('Your annual plan is still running', { exact: true })).toBeInViewport();
     await expect(page.getByRole('radio')).toHaveCount(0);
 
-    await button(page, /^Manage subscription/).click();
-    await button(page, 'Cancel subscription').click();
-    await button(page, 'Done').click();
+    await exactButton(page, /^Manage subscription/).click();
+    await exactButton(page, 'Cancel subscription').click();
+    await exactButton(page, 'Done').click();
     await expect(screen(page)).not.toContainText('annual plan');
-    await expect(button(page, /^Manage subscription/)).toHaveCount(0);
+    await expect(exactButton(page, /^Manage subscription/)).toHaveCount(0);
   });
 
   test('is told when the store cannot be opened', async ({ page, phone }) => {
     await start(page, phone, { owns: 'annual' });
     await phone.faults.fail('billing.manageSubscription');
-    await button(page, /^Manage subscription/).click();
+    await exactButton(page, /^Manage subscription/).click();
     await expect(page.getByRole('alert')).toContainText("Couldn't open the store");
   });
 });
@@ -376,20 +388,20 @@ test('with no billing, purchases are unavailable and nothing is granted', async 
   await start(page, phone, { conditions: { billing: false } });
   await expect(screen(page)).toContainText('Purchases are unavailable');
   await expect(page.getByTestId('purchase')).toHaveCount(0);
-  await button(page, 'Go back').click();
+  await exactButton(page, 'Go back').click();
   await expect(settingsRow(page)).toContainText('Free');
   await expect(screen(page)).toContainText('Not available in this version');
 });
 
-for (const colorScheme of ['light', 'dark'] as const) {
+for (const colorScheme of THEMES) {
   test.describe(`in the ${colorScheme} theme`, () => {
     test.use({ colorScheme });
 
     test('the offers and their messages are accessible', async ({ page, phone }) => {
       await phone.install(DAILY);
       const release = await slowStore(page, 'getOffers');
-      await page.getByTestId('day-2027-03-12').click();
-      await button(page, /^Override this day/).click();
+      await cell(page, '2027-03-12').click();
+      await exactButton(page, /^Override this day/).click();
       await expect(premiumTitle(page)).toBeVisible();
       await expectAccessible(page);
       await release();

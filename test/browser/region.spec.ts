@@ -1,9 +1,25 @@
-import { expect, expectAccessible, holidayRule, MON_TO_FRI, MONDAY_NOON, test, weekdayRule } from './support';
-import { expectTitle, row, searchRegions, tapThrough } from './support/settings';
+import {
+  cell,
+  cellTime,
+  expect,
+  expectAccessible,
+  expectTitle,
+  holidayRule,
+  MON_TO_FRI,
+  MONDAY_NOON,
+  PLATFORMS,
+  row,
+  searchRegions,
+  tapThrough,
+  test,
+  THEMES,
+  toast,
+  weekdayRule,
+} from './support';
 
 const TO_PICKER = ['Settings', 'Holiday region'];
 
-for (const platform of ['ios', 'android'] as const) {
+for (const platform of PLATFORMS) {
   test(`${platform}: a new region is previewed, then moves the next alarm and says so`, async ({
     page,
     phone,
@@ -21,13 +37,11 @@ for (const platform of ['ios', 'android'] as const) {
     await nextRing().toBe('2027-03-26T10:30:00.000Z');
 
     await tapThrough(page, 'Use this region');
-    await expect(page.getByTestId('toast')).toContainText(
-      'Region set to Bavaria. Next alarm Tuesday at 6:30',
-    );
+    await expect(toast(page)).toContainText('Region set to Bavaria. Next alarm Tuesday at 6:30');
     await expect(row(page, 'Holiday region')).toContainText('Bavaria, Germany');
     await nextRing().toBe('2027-03-30T10:30:00.000Z');
     await tapThrough(page, 'Back');
-    await expect(page.getByTestId('day-time-2027-03-26')).toHaveText('OFF');
+    await expect(cellTime(page, '2027-03-26')).toHaveText('OFF');
   });
 }
 
@@ -78,12 +92,12 @@ test.describe('the picker', () => {
   test('stays open when the choice cannot be saved', async ({ page, phone }) => {
     await phone.faults.fail('storage.set');
     await tapThrough(page, 'Andorra', 'Use this region');
-    await expect(page.getByTestId('toast')).toContainText("That wasn't saved");
+    await expect(toast(page)).toContainText("That wasn't saved");
     await expectTitle(page, 'Holiday region');
     await expect(row(page, 'United States')).toContainText('In use');
   });
 
-  for (const colorScheme of ['light', 'dark'] as const) {
+  for (const colorScheme of THEMES) {
     test(`is accessible in the ${colorScheme} theme`, async ({ page }) => {
       await page.emulateMedia({ colorScheme });
       for (const typed of ['', 'narnia', 'india']) {
@@ -98,10 +112,10 @@ test.describe('the picker', () => {
 
 test('someone whose province has no list can give up another’s holidays', async ({ page, phone }) => {
   await phone.install({ ...MONDAY_NOON, settings: { region: 'CA-ON' } });
-  await expect(page.getByTestId('day-2027-03-26')).toHaveAccessibleName(/holiday/);
+  await expect(cell(page, '2027-03-26')).toHaveAccessibleName(/holiday/);
   await tapThrough(page, ...TO_PICKER, 'Canada', 'Use this region');
   await expectTitle(page, 'Settings');
   await tapThrough(page, 'Back');
-  await expect(page.getByTestId('day-2027-03-26')).toBeVisible();
-  await expect(page.getByTestId('day-2027-03-26')).not.toHaveAccessibleName(/holiday/);
+  await expect(cell(page, '2027-03-26')).toBeVisible();
+  await expect(cell(page, '2027-03-26')).not.toHaveAccessibleName(/holiday/);
 });

@@ -1,11 +1,25 @@
-import { expect, expectAccessible, MON_TO_FRI, test, weekdayRule } from './support';
-import { button, heading, PLATFORMS, REGULAR, ring, SERIOUS, THEMES, tuesday } from './support/waking';
+import {
+  button,
+  expect,
+  expectAccessible,
+  FREE,
+  heading,
+  MON_TO_FRI,
+  PLATFORMS,
+  ring,
+  screen,
+  SERIOUS,
+  test,
+  THEMES,
+  tuesday,
+  weekdayRule,
+} from './support';
 
 test('a ring shows its label, date and time, holds the screen on, and ends at Stop', async ({
   page,
   phone,
 }) => {
-  await ring(phone, { ...REGULAR, hour12: true });
+  await ring(phone, { ...FREE, hour12: true });
   await expect(page).toHaveURL('/ringing');
   await expect(heading(page, 'Mon–Fri alarm')).toBeVisible();
   await expect(page.getByText('Tuesday, March 2')).toBeVisible();
@@ -26,7 +40,7 @@ for (const platform of PLATFORMS) {
     phone,
   }) => {
     await ring(phone, {
-      ...REGULAR,
+      ...FREE,
       platform,
       rules: [weekdayRule(MON_TO_FRI, '06:30', { snoozeCount: 2 })],
     });
@@ -49,7 +63,7 @@ for (const platform of PLATFORMS) {
     page,
     phone,
   }) => {
-    await phone.install({ ...REGULAR, platform });
+    await phone.install({ ...FREE, platform });
     for (const [time, answer] of [
       ['06:30', 'Snooze'],
       ['06:35', 'Stop'],
@@ -72,7 +86,7 @@ for (const platform of PLATFORMS) {
   });
 
   test(`a ring and its snooze count survive a kill on ${platform}`, async ({ page, phone }) => {
-    await ring(phone, { ...REGULAR, platform });
+    await ring(phone, { ...FREE, platform });
     await phone.advanceTo(tuesday('06:32'));
     await button(page, 'Snooze').click();
     await expect(page).toHaveURL('/');
@@ -88,7 +102,7 @@ for (const platform of PLATFORMS) {
 }
 
 test('an unanswered ring leaves the screen after ten minutes', async ({ page, phone }) => {
-  await ring(phone, REGULAR);
+  await ring(phone, FREE);
   await phone.advanceTo(tuesday('06:39'));
   await expect(page).toHaveURL('/ringing');
   await phone.advanceTo(tuesday('06:40'));
@@ -106,7 +120,7 @@ test('a Serious alarm with no use left says why it rings as regular', async ({ p
   const use = (date: string, kind: 'trial' | 'monthly') => ({ date, kind, usedAt: `${date}T11:30:00.000Z` });
   const trials = ['2027-02-01', '2027-02-02', '2027-02-03'].map((date) => use(date, 'trial'));
   await ring(phone, { ...SERIOUS, uses: [...trials, use('2027-03-01', 'monthly')] });
-  await expect(page.getByRole('main').getByText('No Serious uses left this month')).toBeVisible();
+  await expect(screen(page).getByText('No Serious uses left this month')).toBeVisible();
   await expect(page.getByRole('button')).toHaveText([/^Snooze/, 'Stop']);
 });
 
@@ -114,7 +128,7 @@ test('the longest label leaves the time and both buttons on a small screen', asy
   const label = '<b>Wake the twins</b> and drive them to the swimming gala!!!';
   await page.setViewportSize({ width: 320, height: 568 });
   await ring(phone, {
-    ...REGULAR,
+    ...FREE,
     rules: [],
     owns: 'lifetime',
     extras: [{ id: 'gala', date: '2027-03-02', time: '06:30', label }],
@@ -130,9 +144,8 @@ test('the longest label leaves the time and both buttons on a small screen', asy
 });
 
 test('the clock pulses, unless motion is reduced', async ({ page, phone }) => {
-  const animations = () =>
-    page.getByRole('main').evaluate((main) => main.getAnimations({ subtree: true }).length);
-  await ring(phone, REGULAR);
+  const animations = () => screen(page).evaluate((main) => main.getAnimations({ subtree: true }).length);
+  await ring(phone, FREE);
   await expect.poll(animations).toBeGreaterThan(0);
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.reload();
@@ -146,7 +159,7 @@ for (const theme of THEMES) {
     phone,
   }) => {
     for (const [setup, answer, next] of [
-      [REGULAR, 'Stop', '/'],
+      [FREE, 'Stop', '/'],
       [SERIOUS, 'Start walking', '/mission'],
     ] as const) {
       await ring(phone, { ...setup, settings: { theme } });

@@ -1,28 +1,33 @@
 import type { Page } from '@playwright/test';
 
-import { expect, expectAccessible, holidayRule, rotaRule, test } from './support';
-import {
-  back,
-  button,
-  cellTime,
-  dialogButton,
-  FREE,
-  openDay,
-  PREMIUM,
-  typeTime,
-  WEEKDAYS,
-} from './support/day';
 import {
   alert,
-  backToCalendar,
+  back,
+  button,
+  cell,
+  cellTime,
+  dialogButton,
+  expect,
+  expectAccessible,
   expectMarchFrom,
   expectNextRings,
   field,
+  FREE,
+  holidayRule,
+  leaveRules,
+  openDay,
   openFromRules,
   pickMarch,
+  PREMIUM,
   radio,
+  rotaRule,
   save,
-} from './support/rota';
+  test,
+  THEMES,
+  toggle,
+  typeTime,
+  WEEKDAYS,
+} from './support';
 
 const SAVED_ROTA = /^Shift rota, 8-day rota/;
 const ON_A_ROTA = { ...PREMIUM, rules: [WEEKDAYS, rotaRule('2027-02-21', 'DDNNOOOO')] };
@@ -59,7 +64,7 @@ test('a common pattern takes five taps from the Calendar, and rings as it shows'
   await expect(button(page, 'Today is day 3 of 8')).toBeVisible();
   await button(page, /^Close$/).click();
 
-  await backToCalendar(page);
+  await leaveRules(page);
   await expectMarchFrom(page, 1, '17:00 17:00 OFF OFF OFF OFF 5:30 5:30 17:00');
   await expectNextRings(phone, [
     '03-01T17:00-05:00',
@@ -87,7 +92,7 @@ test("a painted cycle with a Serious shift of the user's own, between two dates"
   await expect(field(page, 'Letter')).toHaveValue('L');
   await radio(page, 'green').click();
   await typeTime(page, '1115');
-  await page.getByRole('switch', { name: 'Serious Alarm' }).click();
+  await toggle(page, 'Serious Alarm').click();
   await dialogButton(page, 'Turn').click();
   await button(page, 'Done').click();
 
@@ -104,11 +109,9 @@ test("a painted cycle with a Serious shift of the user's own, between two dates"
   await pickMarch(page, 8);
   await save(page);
 
-  await backToCalendar(page);
+  await leaveRules(page);
   await expectMarchFrom(page, 2, '6:30 5:30 11:15 OFF 5:30 11:15 OFF 6:30');
-  await expect(page.getByTestId('day-2027-03-04')).toHaveAccessibleName(
-    /Late <b> shift, alarm 11:15, Serious/,
-  );
+  await expect(cell(page, '2027-03-04')).toHaveAccessibleName(/Late <b> shift, alarm 11:15, Serious/);
   await expectNextRings(phone, ['03-02T06:30-05:00', '03-03T05:30-05:00', '03-04T11:15-05:00']);
   await expect
     .poll(
@@ -142,7 +145,7 @@ test('a typed pattern names its mistakes, keeps the text and saves once it is ri
 
   await letters(page).fill('ｄ, e-N / 00');
   await save(page);
-  await backToCalendar(page);
+  await leaveRules(page);
   await expectMarchFrom(page, 1, '5:30 12:30 17:00 OFF OFF 5:30');
   await expectNextRings(phone, ['03-02T12:30-05:00', '03-03T17:00-05:00', '03-06T05:30-05:00']);
 });
@@ -159,7 +162,7 @@ test('a rota rings on holidays until that is switched off', async ({ page, phone
   await button(page, 'Done').click();
   await save(page);
 
-  await backToCalendar(page);
+  await leaveRules(page);
   await expect(cellTime(page, '2027-01-18')).toHaveText('OFF');
   await expectNextRings(phone, ['01-19T05:30-05:00']);
   await phone.advanceTo('2027-01-19T05:30:00-05:00');
@@ -177,7 +180,7 @@ test('a new rota offers to end the old one the day before', async ({ page, phone
   await expect(alert(page, 'Another rota already covers Thu, Mar 4.')).toBeVisible();
   await button(page, 'End the old rota on Mar 3').click();
 
-  await backToCalendar(page);
+  await leaveRules(page);
   await expectMarchFrom(page, 1, '5:30 5:30 17:30 OFF 5:30 OFF OFF 5:30 OFF');
   await expectNextRings(phone, ['03-02T05:30-05:00', '03-03T17:30-05:00', '03-05T05:30-05:00']);
 });
@@ -189,7 +192,7 @@ test('a rota that runs into a later one offers to end before it', async ({ page,
   await save(page);
   await button(page, 'End this rota on Mar 5').click();
   await save(page);
-  await backToCalendar(page);
+  await leaveRules(page);
   await expectMarchFrom(page, 3, 'OFF 5:30 OFF 17:30 17:30');
 });
 
@@ -204,14 +207,14 @@ test("a saved rota's shift can be changed, and the rota deleted", async ({ page,
   await field(page, 'Time').fill('445');
   await dialogButton(page, 'Close').click();
   await save(page);
-  await backToCalendar(page);
-  await expect(page.getByTestId('day-2027-03-02')).toHaveText('24:45M');
+  await leaveRules(page);
+  await expect(cell(page, '2027-03-02')).toHaveText('24:45M');
   await expectNextRings(phone, ['03-02T04:45-05:00']);
 
   await openFromRules(page, SAVED_ROTA);
   await button(page, 'Delete rota').click();
   await dialogButton(page, 'Delete').click();
-  await backToCalendar(page);
+  await leaveRules(page);
   await expectMarchFrom(page, 2, '6:30 6:30');
   await expectNextRings(phone, ['03-02T06:30-05:00']);
 });
@@ -229,7 +232,7 @@ test('after a lapse a rota is read-only, says until when it rings, and can be de
 
   await button(page, 'Delete rota').click();
   await dialogButton(page, 'Delete').click();
-  await backToCalendar(page);
+  await leaveRules(page);
   await expectNextRings(phone, ['03-02T06:30-05:00']);
 });
 
@@ -251,7 +254,7 @@ test('a link to the editor saves nothing for a free user, and a wrong link says 
   await expectNextRings(phone, ['03-02T06:30-05:00']);
 });
 
-for (const colorScheme of ['light', 'dark'] as const) {
+for (const colorScheme of THEMES) {
   test(`every part of the rota editor is accessible in ${colorScheme}`, async ({ page, phone }) => {
     test.slow();
     await page.emulateMedia({ colorScheme });

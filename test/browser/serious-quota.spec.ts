@@ -1,19 +1,26 @@
 import type { Page } from '@playwright/test';
 
-import { expect, expectAccessible, type Phone, test } from './support';
 import {
   back,
   button,
   buyPremium,
   cards,
   dialogButton,
+  expect,
+  expectAccessible,
   FREE,
   onTop,
   openDay,
+  type Phone,
   PREMIUM,
+  radio,
+  test,
+  THEMES,
+  toast,
+  toggle,
   typeTime,
   WEEKDAYS,
-} from './support/day';
+} from './support';
 
 const BY_RULE = { ...FREE, rules: [{ ...WEEKDAYS, serious: true }] };
 const NO_USES = 'No Serious uses left this month';
@@ -24,7 +31,7 @@ const TRIALS_SPENT = ['2027-02-01', '2027-02-02', '2027-02-03'].map((date) => ({
 }));
 
 const seriousOn = (...dates: string[]) => dates.map((date) => ({ date, enabled: true }));
-const byDate = (page: Page) => page.getByRole('switch', { name: 'Serious on this date' });
+const byDate = (page: Page) => toggle(page, 'Serious on this date');
 const outcome = (page: Page) => onTop(page, 'serious-outcome');
 const meter = (page: Page) => onTop(page, 'quota-meter');
 const motionAccess = (page: Page) => page.evaluate('phone.engine.store.getState().motion');
@@ -132,7 +139,7 @@ test('an earlier date says which later one loses its use, and the later one lead
   await openDay(page, '2027-03-10');
   await expect(outcome(page)).toContainText('Fri, Mar 19 would lose its use');
   await byDate(page).click();
-  await expect(page.getByTestId('toast')).toContainText('Fri, Mar 19 loses its Serious use.');
+  await expect(toast(page)).toContainText('Fri, Mar 19 loses its Serious use.');
 
   await back(page);
   await openDay(page, '2027-03-19');
@@ -172,7 +179,7 @@ test('where a rule makes the date Serious, the switch names it and offers an ove
   await expect(byDate(page)).toContainText('Set by your Mon–Fri rule');
   await byDate(page).click();
   await dialogButton(page, 'This date only').click();
-  await expect(page.getByRole('radio', { name: 'Serious off' })).toBeChecked();
+  await expect(radio(page, 'Serious off')).toBeChecked();
   await button(page, 'Save').click();
   await expect(byDate(page)).not.toBeChecked();
   await expect(cards(page)).toContainText('6:30From your override');
@@ -227,7 +234,7 @@ for (const [title, disable] of [
   });
 }
 
-for (const theme of ['light', 'dark'] as const) {
+for (const theme of THEMES) {
   test(`the quota and its sheets are accessible in the ${theme} theme`, async ({ page, phone }) => {
     await phone.install({
       ...FREE,

@@ -2,10 +2,27 @@ import type { Page } from '@playwright/test';
 
 import config from '@/app.config';
 
-import { EVERY_DAY, expect, expectAccessible, MONDAY_NOON, tapInOneGo, test, weekdayRule } from './support';
-import { expectTitle, row, tapThrough } from './support/settings';
+import {
+  cellTime,
+  EVERY_DAY,
+  expect,
+  expectAccessible,
+  expectTitle,
+  MONDAY_NOON,
+  PLATFORMS,
+  radio,
+  row,
+  screen,
+  tapInOneGo,
+  tapThrough,
+  test,
+  THEMES,
+  toast,
+  toggle,
+  tuesday,
+  weekdayRule,
+} from './support';
 
-const TUESDAY_ALARM = '2027-03-02T06:30:00-05:00';
 const stepper = (page: Page, name: string) => page.getByRole('group', { name });
 
 async function choose(page: Page, setting: string, choice: string) {
@@ -13,7 +30,7 @@ async function choose(page: Page, setting: string, choice: string) {
   await page.getByRole('radio', { name: new RegExp(`^${choice}`) }).click();
 }
 
-for (const platform of ['ios', 'android'] as const) {
+for (const platform of PLATFORMS) {
   const setup = { ...MONDAY_NOON, platform };
 
   test.describe(platform, () => {
@@ -24,7 +41,7 @@ for (const platform of ['ios', 'android'] as const) {
       await tapThrough(page, 'Decrease Snooze count', 'Decrease Snooze count', 'Done');
       await expect(row(page, 'Default snooze')).toContainText('6 min');
 
-      await phone.advanceTo(TUESDAY_ALARM);
+      await phone.advanceTo(tuesday('06:30'));
       await tapThrough(page, 'Snooze');
       await expect
         .poll(async () => (await phone.pending()).find(({ kind }) => kind === 'snooze')?.at)
@@ -41,7 +58,7 @@ for (const platform of ['ios', 'android'] as const) {
         .poll(async () => (await phone.pending()).find(({ kind }) => kind === 'repeat')?.at)
         .toBe('2027-03-02T11:34:00.000Z');
 
-      await phone.advanceTo(TUESDAY_ALARM);
+      await phone.advanceTo(tuesday('06:30'));
       await tapThrough(page, 'Start walking');
       await phone.walk(249);
       await expect(page.getByText('Mission complete')).toBeHidden();
@@ -53,14 +70,14 @@ for (const platform of ['ios', 'android'] as const) {
       const sound = { soundId: 'bugle', vibrate: false };
       await phone.install({ ...setup, rules: [weekdayRule(EVERY_DAY, '06:30')] });
       await tapThrough(page, 'Settings');
-      await page.getByRole('switch', { name: 'Vibration' }).click();
+      await toggle(page, 'Vibration').click();
       await choose(page, 'Sound', 'Bugle');
       await phone.advanceMinutes(1);
       const rings = (await phone.log()).triggers.filter(({ kind }) => kind === 'ring');
       expect(rings.length).toBeGreaterThanOrEqual(14);
       for (const ring of rings) expect(ring.sound).toEqual(sound);
 
-      await phone.advanceTo(TUESDAY_ALARM);
+      await phone.advanceTo(tuesday('06:30'));
       expect((await phone.status()).playing).toEqual(sound);
     });
 
@@ -70,7 +87,7 @@ for (const platform of ['ios', 'android'] as const) {
       await tapThrough(page, 'Settings');
       await choose(page, 'Sound', 'Birdsong');
       await previewing().toBe('birdsong');
-      await page.getByRole('radio', { name: 'Marimba' }).click();
+      await radio(page, 'Marimba').click();
       await previewing().toBe('marimba');
       await tapThrough(page, 'Stop preview');
       await previewing().toBeUndefined();
@@ -91,16 +108,16 @@ for (const platform of ['ios', 'android'] as const) {
       await phone.install(setup);
       await tapThrough(page, 'Settings');
       await page.emulateMedia({ colorScheme: 'dark' });
-      await expect(page.getByRole('main')).toHaveCSS('background-color', dark);
+      await expect(screen(page)).toHaveCSS('background-color', dark);
       await expect(row(page, 'Theme')).toContainText('Same as phone (Dark)');
       await choose(page, 'Theme', 'Light');
-      await expect(page.getByRole('main')).toHaveCSS('background-color', light);
+      await expect(screen(page)).toHaveCSS('background-color', light);
       await choose(page, 'Theme', 'Same as phone');
-      await expect(page.getByRole('main')).toHaveCSS('background-color', dark);
+      await expect(screen(page)).toHaveCSS('background-color', dark);
     });
 
     test('the time format and first day follow the phone until chosen', async ({ page, phone }) => {
-      const time = page.getByTestId('day-time-2027-03-02');
+      const time = cellTime(page, '2027-03-02');
       const rowOf = async (day: string) => (await page.getByTestId(`day-2027-03-${day}`).boundingBox())!.y;
       const rules = [weekdayRule(EVERY_DAY, '18:30')];
       await phone.install({ ...setup, rules, locale: { hour12: true, firstWeekday: 1 } });
@@ -187,10 +204,10 @@ test('a change that cannot be saved springs back and says so', async ({ page, ph
   await phone.install(MONDAY_NOON);
   await phone.faults.fail('storage.set');
   await tapThrough(page, 'Settings', 'Increase Step goal');
-  await page.getByRole('switch', { name: 'Vibration' }).click();
-  await expect(page.getByTestId('toast')).toContainText("That wasn't saved");
+  await toggle(page, 'Vibration').click();
+  await expect(toast(page)).toContainText("That wasn't saved");
   await expect(stepper(page, 'Step goal')).toContainText('300');
-  await expect(page.getByRole('switch', { name: 'Vibration' })).toBeChecked();
+  await expect(toggle(page, 'Vibration')).toBeChecked();
 });
 
 test('gives the version, privacy, terms and licences', async ({ page, phone }) => {
@@ -209,7 +226,7 @@ test('gives the version, privacy, terms and licences', async ({ page, phone }) =
   await expect(page.getByRole('dialog')).toContainText(/Open Font License/i);
 });
 
-for (const colorScheme of ['light', 'dark'] as const) {
+for (const colorScheme of THEMES) {
   for (const path of [
     ['Default snooze'],
     ['First day'],

@@ -1,16 +1,23 @@
-import { expect, expectAccessible, test } from './support';
-import { back, button, dialogButton, FREE, PREMIUM } from './support/day';
 import {
   alert,
-  backToCalendar,
+  back,
+  button,
+  dialogButton,
+  expect,
+  expectAccessible,
   expectMarchFrom,
   expectNextRings,
   field,
+  FREE,
+  leaveRules,
   openFromRules,
   pickMarch,
+  PREMIUM,
   radio,
   save,
-} from './support/rota';
+  test,
+  THEMES,
+} from './support';
 
 const SKI_TRIP = /^Time off,.*Ski trip/;
 const AWAY = {
@@ -44,7 +51,7 @@ test('two taps pick the days, and the editor says what rings before saving', asy
   await save(page);
   await expect(button(page, 'Spring <i>leave</i>')).toBeVisible();
 
-  await backToCalendar(page);
+  await leaveRules(page);
   await expectMarchFrom(page, 1, '6:30 OFF OFF 9:00 OFF');
   await expectMarchFrom(page, 12, 'OFF OFF OFF 6:30');
   await expectNextRings(phone, ['03-02T04:00-05:00', '03-04T09:00-05:00', '03-15T06:30-04:00']);
@@ -71,7 +78,7 @@ test('time off that has begun can be lengthened with one tap, and deleted', asyn
   await button(page, SKI_TRIP).click();
   await button(page, 'Delete time off').click();
   await dialogButton(page, 'Delete').click();
-  await backToCalendar(page);
+  await leaveRules(page);
   await expectMarchFrom(page, 2, '6:30 6:30');
   await expectNextRings(phone, ['03-02T06:30-05:00']);
 });
@@ -106,7 +113,7 @@ test('a link to the editor saves nothing for a free user, and a wrong link says 
   await expectMarchFrom(page, 2, '6:30');
 });
 
-for (const colorScheme of ['light', 'dark'] as const) {
+for (const colorScheme of THEMES) {
   test(`the time-off editor is accessible in ${colorScheme}`, async ({ page, phone }) => {
     await page.emulateMedia({ colorScheme });
     await phone.install({ ...AWAY, extras: [{ id: 'taxi', date: '2027-03-02', time: '04:00' }] });

@@ -13,9 +13,11 @@ export type Phone = Remote<PhoneControls>;
 
 async function callPhone(page: Page, path: string[], args: unknown[]) {
   if (page.url() === 'about:blank') await page.goto('/');
-  await page.waitForFunction(() => 'phone' in window);
   return page.evaluate(
-    ([names, values]) => names.reduce((owner: any, name) => owner[name], window)(...values),
+    async ([names, values]) => {
+      while (!('phone' in window)) await new Promise(requestAnimationFrame);
+      return names.reduce((owner: any, name) => owner[name], window)(...values);
+    },
     [path, args] as const,
   );
 }
@@ -29,7 +31,33 @@ function remote(page: Page, path: string[]): unknown {
   });
 }
 
+const DISABLED_FEATURES = [
+  // Chromium loads two hidden pages for each test's address bar, at over half the cost of loading the app.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // The switch replaces Playwright's own, so those that keep a run steady and off the network are repeated.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export const test = base.extend<{ phone: Phone; consoleErrors: string[] }>({
+  launchOptions: [
+    ({ launchOptions }, provide) =>
+      provide({
+        ...launchOptions,
+        args: [...(launchOptions.args ?? []), `--disable-features=${DISABLED_FEATURES}`],
+      }),
+    { scope: 'worker' },
+  ],
+
   phone: ({ page }, provide) => provide(remote(page, ['phone']) as Phone),
 
   /** A test that expects an error takes it out of this list. */

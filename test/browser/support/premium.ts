@@ -4,14 +4,14 @@ import type { PurchaseOutcome } from '@/dev/store/stand-in-store';
 import type { Product } from '@/types/entitlement';
 
 import type { Phone } from './fixtures';
+import { exactButton } from './locators';
 
-export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 export const premiumTitle = (page: Page) => page.getByRole('heading', { name: 'Sunfetch Premium' });
 
 /** From the Calendar, through Settings. */
 export async function openPremium(page: Page) {
-  await button(page, 'Settings').click();
-  await button(page, /^Premium/).click();
+  await exactButton(page, 'Settings').click();
+  await exactButton(page, /^Premium/).click();
 }
 
 /** On the Premium screen. A null `outcome` leaves the store's sheet open. */
@@ -23,5 +23,11 @@ export async function buy(
 ) {
   await phone.store.nextResult(outcome);
   await page.getByTestId(`offer-${product}`).click();
+  await page.getByTestId('purchase').click();
+}
+
+/** On the Premium screen, whichever plan it starts on. */
+export async function buyPremium(page: Page, phone: Phone) {
+  await phone.store.nextResult('purchased');
   await page.getByTestId('purchase').click();
 }
