@@ -1,7 +1,7 @@
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, use } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
-import { COLORS, type Colors, type Scheme } from '@/constants/colors';
+import { type Colors, COLORS, type Scheme } from '@/constants/colors';
 
 export type ThemeMode = Scheme | 'system';
 
@@ -25,7 +25,7 @@ export function ThemeProvider({ mode, children }: { mode: ThemeMode; children: R
 }
 
 export function useTheme(): Theme {
-  return useContext(ThemeContext);
+  return use(ThemeContext);
 }
 
 /** Returns a hook for styles that depend on the colours. Each scheme's are built once, on first use. */

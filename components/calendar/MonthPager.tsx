@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useCallback, useDeferredValue } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { clamp, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { CELL_TEXT_SCALE } from '@/components/month/cell-look';
 import { MonthGrid } from '@/components/month/MonthGrid';
@@ -21,7 +21,7 @@ export function MonthPager({ page, position, width, swiping, pan }: Pager): Reac
   const outlook = useOutlook();
   const { fontScale } = useWindowDimensions();
   const weeks = weeksOf(monthOnPage(page), useLocale().firstWeekday).length;
-  const minHeight = weeks * TOUCH_TARGET * Math.min(Math.max(fontScale, 1), CELL_TEXT_SCALE);
+  const minHeight = weeks * TOUCH_TARGET * clamp(fontScale, 1, CELL_TEXT_SCALE);
 
   // The neighbours follow in the background: after the first paint, an edit or a turn of the page.
   const laterOutlook = useDeferredValue(outlook);

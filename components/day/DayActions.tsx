@@ -5,7 +5,7 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import { type ReactElement, useState } from 'react';
 
 import { RemovalDialog } from '@/components/editor/RemovalDialog';
-import { overrideRemoval } from '@/components/editor/removals';
+import { createOverrideRemoval } from '@/components/editor/removals';
 import { overrideLink } from '@/components/navigation/links';
 import { PremiumBadge } from '@/components/ui/Badge';
 import { Group } from '@/components/ui/Group';
@@ -46,7 +46,9 @@ export function DayActions({ day: { date, winner } }: { day: ResolvedDay }): Rea
           }
         />
       </Group>
-      {reverting && <RemovalDialog removal={overrideRemoval(date)} onClose={() => setReverting(false)} />}
+      {reverting && (
+        <RemovalDialog removal={createOverrideRemoval(date)} onClose={() => setReverting(false)} />
+      )}
     </>
   );
 }

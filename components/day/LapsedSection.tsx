@@ -4,7 +4,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { ShortList } from '@/components/day/ShortList';
 import { TimeCard } from '@/components/day/TimeCard';
 import { RemovalDialog } from '@/components/editor/RemovalDialog';
-import { extraRemoval, overrideRemoval, type Removal } from '@/components/editor/removals';
+import { createExtraRemoval, createOverrideRemoval, type Removal } from '@/components/editor/removals';
 import { sourceEditorLink } from '@/components/navigation/links';
 import { IconButton } from '@/components/ui/IconButton';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -16,8 +16,8 @@ import { useEngineState } from '@/hooks/engine-provider';
 
 /** Rules and time off reach further than this screen shows, so they are deleted in their editors. */
 function removalOf(source: Source): Removal | null {
-  if (source.kind === 'override') return overrideRemoval(source.override.date);
-  return source.kind === 'extra' ? extraRemoval(source.extra) : null;
+  if (source.kind === 'override') return createOverrideRemoval(source.override.date);
+  return source.kind === 'extra' ? createExtraRemoval(source.extra) : null;
 }
 
 /** What Premium left on this date: kept and greyed until it returns. */

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { EditorScreen } from '@/components/editor/EditorScreen';
 import { LapsedScreen } from '@/components/editor/LapsedScreen';
+import { createRuleRemoval } from '@/components/editor/removals';
 import { ruleEditorLink } from '@/components/navigation/links';
 import { CycleFields, type Way } from '@/components/rota/CycleFields';
 import { DateFields } from '@/components/rota/DateFields';
@@ -15,9 +16,7 @@ import type { Action } from '@/components/ui/action';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { ruleName } from '@/domain/describe';
 import type { Edit, Refusal } from '@/domain/edits/edit';
-import { deleteRule } from '@/domain/edits/rules';
 import { anchorError, askedDate, pickPattern, typingError } from '@/domain/rota/draft';
 import { handOverNote } from '@/domain/rota/wording';
 import { addDays } from '@/domain/time/dates';
@@ -35,12 +34,7 @@ export function RotaEditor({ saved }: { saved?: RotaRule }): ReactElement {
   const [way, setWay] = useState<Way | null>(saved ? 'ready' : null);
   const [askingDay, setAskingDay] = useState(false);
 
-  const remove = saved && {
-    label: 'Delete rota',
-    question: `Delete the ${ruleName(saved)}?`,
-    consequence: 'Its dates will follow your other rules, or be OFF.',
-    edit: deleteRule(saved.id),
-  };
+  const remove = saved && createRuleRemoval(saved);
 
   function pick(pattern: string): void {
     change(pickPattern(pattern, today));

@@ -3,6 +3,7 @@ import Power from 'lucide-react-native/icons/power';
 import { type ReactElement, useState } from 'react';
 
 import { EditorScreen } from '@/components/editor/EditorScreen';
+import { createRuleRemoval } from '@/components/editor/removals';
 import { ruleEditorLink } from '@/components/navigation/links';
 import { AlarmFields } from '@/components/rules/AlarmFields';
 import { DayFields } from '@/components/rules/DayFields';
@@ -15,19 +16,12 @@ import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { ruleName } from '@/domain/describe';
 import type { Refusal } from '@/domain/edits/edit';
-import { deleteRule } from '@/domain/edits/rules';
 import { rulesOfKind } from '@/domain/resolution/rules-of-kind';
 import { sameDays } from '@/domain/rules/draft';
 import { needsPremium } from '@/domain/rules/list';
 import { weekdayName } from '@/domain/time/format';
 import { useEngineState } from '@/hooks/engine-provider';
 import { type RuleSubject, useRuleDraft } from '@/hooks/use-rule-draft';
-
-const AFTER_DELETING = {
-  weekday: 'Its days will be OFF, unless another rule covers them.',
-  holiday: 'Holidays will ring like any other day.',
-  nthWeek: 'Its dates will follow your other rules.',
-};
 
 function titleOf(subject: RuleSubject): string {
   if (subject.mode === 'new') return 'New rule';
@@ -60,14 +54,7 @@ export function RuleEditor({ subject }: { subject: RuleSubject }): ReactElement 
       inputError={timeError}
       feature={needsPremium(kind) ? kind : undefined}
       refusalAction={openClash}
-      remove={
-        saved && {
-          label: 'Delete rule',
-          question: `Delete the ${ruleName(saved)} rule?`,
-          consequence: AFTER_DELETING[kind],
-          edit: deleteRule(saved.id),
-        }
-      }
+      remove={saved && createRuleRemoval(saved)}
     >
       {subject.mode === 'new' && <KindTabs value={kind} onChange={draft.setKind} />}
       {subject.mode === 'existing' && !subject.rule.enabled && (

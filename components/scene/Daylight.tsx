@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { PALETTES, type Palette } from '@/components/scene/palettes';
-import type { LayerProps } from '@/components/scene/use-scene-motion';
+import { type Palette, PALETTES } from '@/components/scene/palettes';
+import type { LayerProps } from '@/components/scene/stage';
 
 const MORNING = PALETTES.length - 1;
 

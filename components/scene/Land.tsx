@@ -4,8 +4,8 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { Drawing } from '@/components/art/Drawing';
 import { Daylight } from '@/components/scene/Daylight';
-import { FAR_HILLS, MEADOW, NEAR_HILLS, TILE_WIDTH, type Strip } from '@/components/scene/scenery';
-import type { LayerProps } from '@/components/scene/use-scene-motion';
+import { FAR_HILLS, MEADOW, NEAR_HILLS, type Strip, TILE_WIDTH } from '@/components/scene/scenery';
+import type { LayerProps } from '@/components/scene/stage';
 import type { Shape } from '@/constants/artwork';
 
 export function Land(props: LayerProps): ReactElement {

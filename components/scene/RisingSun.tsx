@@ -4,8 +4,7 @@ import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanim
 
 import { SUN_RAYS } from '@/components/scene/scenery';
 import { Sprite } from '@/components/scene/Sprite';
-import { moveTo, sunCentre } from '@/components/scene/stage';
-import type { LayerProps } from '@/components/scene/use-scene-motion';
+import { type LayerProps, moveTo, sunCentre } from '@/components/scene/stage';
 import { SUN_ASLEEP, SUN_PARTS } from '@/constants/artwork';
 
 export function RisingSun({ stage, motion: { travel, morning, seconds } }: LayerProps): ReactElement {

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useAnimatedStyle } from 'react-native-reanimated';
 
 import { Sprite } from '@/components/scene/Sprite';
-import { harnessKnot, moveTo, sunKnot } from '@/components/scene/stage';
-import type { LayerProps } from '@/components/scene/use-scene-motion';
-import { oval, type Artwork } from '@/constants/artwork';
+import { harnessKnot, type LayerProps, moveTo, sunKnot } from '@/components/scene/stage';
+import { type Artwork, oval } from '@/constants/artwork';
 
 const LENGTH = 170;
 const CURVE = `M0 0q${LENGTH / 2} 20 ${LENGTH} 0`;

@@ -5,8 +5,7 @@ import { interpolate, useAnimatedStyle, useDerivedValue } from 'react-native-rea
 import { Daylight } from '@/components/scene/Daylight';
 import { BIRD, CLOUD, MOON, starField } from '@/components/scene/scenery';
 import { Sprite } from '@/components/scene/Sprite';
-import type { Stage } from '@/components/scene/stage';
-import type { LayerProps } from '@/components/scene/use-scene-motion';
+import type { LayerProps, Stage } from '@/components/scene/stage';
 import type { Point } from '@/constants/artwork';
 
 /** A place in the open sky between the text and the hills, from 0 to 1 each way. */

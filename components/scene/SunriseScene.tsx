@@ -1,14 +1,15 @@
-import { memo, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { memo, type ReactElement, useState } from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 
 import { Land } from '@/components/scene/Land';
 import { PALETTES } from '@/components/scene/palettes';
 import { RisingSun } from '@/components/scene/RisingSun';
 import { Rope } from '@/components/scene/Rope';
 import { Sky } from '@/components/scene/Sky';
-import { stageFor, type Stage } from '@/components/scene/stage';
+import { type LayerProps, type Stage, stageFor } from '@/components/scene/stage';
 import { TrottingPup } from '@/components/scene/TrottingPup';
-import { useSceneMotion, type LayerProps } from '@/components/scene/use-scene-motion';
+import { useSceneMotion } from '@/hooks/use-scene-motion';
 
 interface SunriseSceneProps {
   /** From 0, night, to 1, when the sun wakes. */
@@ -24,7 +25,7 @@ interface SunriseSceneProps {
  */
 export function SunriseScene({ progress, walking = false, still = false }: SunriseSceneProps): ReactElement {
   const [stage, setStage] = useState<Stage | null>(null);
-  const motion = useSceneMotion(Math.min(1, Math.max(0, progress)), walking, still);
+  const motion = useSceneMotion(clamp(progress, 0, 1), walking, still);
   const backgroundColor = PALETTES.at(progress >= 1 ? -1 : 0)?.sky[0];
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {

@@ -3,8 +3,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { Sprite } from '@/components/scene/Sprite';
-import { bounce, moveTo, pupSpot } from '@/components/scene/stage';
-import type { LayerProps } from '@/components/scene/use-scene-motion';
+import { bounce, type LayerProps, moveTo, pupSpot } from '@/components/scene/stage';
 import { PUP_PARTS, PUP_STANDING, type PupPart } from '@/constants/artwork';
 
 const LEG_SWING_DEGREES = 30;

@@ -1,4 +1,5 @@
-import { HARNESS_RING, SUN_RADIUS, type Point } from '@/constants/artwork';
+import { HARNESS_RING, type Point, SUN_RADIUS } from '@/constants/artwork';
+import type { SceneMotion } from '@/hooks/use-scene-motion';
 
 /** The width, in the artwork's units, across which the pup and the sun move. */
 const ACTION_WIDTH = 390;
@@ -20,6 +21,11 @@ export interface Stage {
   ceiling: number;
   sunEnd: Point;
   banner: boolean;
+}
+
+export interface LayerProps {
+  stage: Stage;
+  motion: SceneMotion;
 }
 
 export function stageFor(width: number, height: number): Stage {

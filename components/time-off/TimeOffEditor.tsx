@@ -3,13 +3,14 @@ import { shallow } from 'zustand/shallow';
 
 import { EditorScreen } from '@/components/editor/EditorScreen';
 import { LapsedScreen } from '@/components/editor/LapsedScreen';
+import { createTimeOffRemoval } from '@/components/editor/removals';
 import { FirstMorningBack } from '@/components/time-off/FirstMorningBack';
 import { LapsedTimeOff } from '@/components/time-off/LapsedTimeOff';
 import { RangeField } from '@/components/time-off/RangeField';
 import { StillRinging } from '@/components/time-off/StillRinging';
 import { TextField } from '@/components/ui/TextField';
-import { deleteTimeOff, saveTimeOff } from '@/domain/edits/exceptions';
-import { labelError } from '@/domain/edits/label-error';
+import { saveTimeOff } from '@/domain/edits/exceptions';
+import { getLabelError } from '@/domain/edits/label-error';
 import { firstMorningBack, type RangeChoice } from '@/domain/time-off/range';
 import { useEngine } from '@/hooks/engine-provider';
 import { useIsPremium, useToday } from '@/hooks/use-app-state';
@@ -35,12 +36,7 @@ export function TimeOffEditor({ saved }: { saved?: TimeOff }): ReactElement {
   // The name changes nothing that rings.
   const preview = usePreview(useMemo(() => saveTimeOff({ ...initial, ...range }), [initial, range]));
 
-  const remove = saved && {
-    label: 'Delete time off',
-    question: 'Delete this time off?',
-    consequence: 'Your usual alarms will ring on its days.',
-    edit: deleteTimeOff(saved.id),
-  };
+  const remove = saved && createTimeOffRemoval(saved);
 
   if (saved && remove && !premium) {
     return (
@@ -70,7 +66,7 @@ export function TimeOffEditor({ saved }: { saved?: TimeOff }): ReactElement {
         label="Name (optional)"
         value={label}
         onChangeText={setLabel}
-        error={labelError(label)}
+        error={getLabelError(label, 'name')}
         placeholder="Like Summer leave"
         enterKeyHint="done"
       />

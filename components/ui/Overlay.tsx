@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
+import { createContext, type ReactElement, type ReactNode, use } from 'react';
 import { Pressable, type StyleProp, View, type ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -72,7 +72,7 @@ export function Overlay({
 
 /** An overlay's heading, which takes the focus when it opens. */
 export function OverlayTitle({ children }: { children: string }): ReactElement {
-  const shown = useContext(Shown);
+  const shown = use(Shown);
   return (
     <FocusedHeading level={2} shown={shown}>
       <Text variant="headline">{children}</Text>

@@ -1,13 +1,13 @@
 import {
   createContext,
-  useContext,
-  useId,
-  useLayoutEffect,
-  useState,
   type Dispatch,
   type ReactElement,
   type ReactNode,
   type SetStateAction,
+  use,
+  useId,
+  useLayoutEffect,
+  useState,
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -70,7 +70,7 @@ function Layer({ covered, hidden, children }: LayerProps): ReactElement {
 /** Draws its children in the host. They see the contexts above `UiRoot`, not those of their screen. */
 export function Portal({ children, onClose, hidden }: Omit<Overlay, 'id'>): null {
   const id = useId();
-  const setOverlays = useContext(SetOverlays);
+  const setOverlays = use(SetOverlays);
 
   useLayoutEffect(() => {
     const overlay = { id, children, onClose, hidden };

@@ -1,8 +1,8 @@
-import { createContext, useContext, type ReactElement } from 'react';
+import { createContext, type ReactElement, use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
 import type { ColorRole } from '@/constants/colors';
-import { FONTS, TYPE, type FontWeight, type TypeVariant } from '@/constants/scales';
+import { FONTS, type FontWeight, TYPE, type TypeVariant } from '@/constants/scales';
 import { useTheme } from '@/hooks/theme-provider';
 
 /** Any colour role, or `muted` for secondary text. */
@@ -21,7 +21,7 @@ interface TextProps extends NativeTextProps {
 export const DefaultTone = createContext<Tone>('onSurface');
 
 export function useTone(chosen?: Tone): string {
-  const inherited = useContext(DefaultTone);
+  const inherited = use(DefaultTone);
   const tone = chosen ?? inherited;
   return useTheme().colors[tone === 'muted' ? 'onSurfaceVariant' : tone];
 }

@@ -1,8 +1,6 @@
-import * as v from 'valibot';
-
-import { FIRST_TIME, HORIZON_DAYS, LABEL_LENGTH } from '@/constants/limits';
+import { FIRST_TIME, HORIZON_DAYS } from '@/constants/limits';
 import type { ExtraAlarm } from '@/types/exceptions';
-import { type Instant, LabelSchema, type LocalDate } from '@/types/fields';
+import type { Instant, LocalDate } from '@/types/fields';
 
 import type { Outlook } from '../outlook';
 import type { DayAlarm, ResolvedDay } from '../resolution/resolve-day';
@@ -13,11 +11,6 @@ const PREVIEWED_RINGS = 3;
 
 export function newExtra(id: string, date: LocalDate): ExtraAlarm {
   return { id, date, weekdays: [], time: FIRST_TIME, label: '', alwaysRegular: false };
-}
-
-export function labelError(label: string): string | null {
-  if (v.safeParse(LabelSchema, label).success) return null;
-  return `A label can be at most ${LABEL_LENGTH} characters. This one has ${[...label.trim()].length}.`;
 }
 
 /** The next times that an extra rings, alone or together with another alarm on its minute. */

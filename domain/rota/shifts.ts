@@ -2,7 +2,7 @@ import { SHIFT_COLORS, type ShiftColorName } from '@/constants/colors';
 import { FIRST_TIME } from '@/constants/limits';
 import { OFF_CODE, type Shift } from '@/types/rule';
 
-import { labelError } from '../edits/label-error';
+import { getLabelError } from '../edits/label-error';
 import { type DraftChange, type DraftShift, typePattern, typingError } from './draft';
 import { shiftColorName } from './shift-color';
 
@@ -23,7 +23,7 @@ export function letterError(code: string, others: readonly Shift[]): string | nu
 }
 
 export function nameError(name: string): string | null {
-  return name.trim() ? labelError(name) : 'Give the shift a name.';
+  return name.trim() ? getLabelError(name, 'name') : 'Give the shift a name.';
 }
 
 /** The name's initial or, where that cannot be had, the next of its letters that can, or any other. */

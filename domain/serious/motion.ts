@@ -13,7 +13,7 @@ const MOVING_SECONDS = 30;
 const JOLT = 0.08;
 
 /** Accelerometer evidence that someone is walking while the step count stands still. */
-export interface Movement {
+interface Movement {
   movingSamples: number;
   samplesSinceJolt: number;
 }

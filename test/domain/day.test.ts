@@ -1,8 +1,8 @@
 import { dayEntries, lapsedEntries } from '@/domain/day/entries';
 import { alarmNotes, workedHolidayNote } from '@/domain/day/explain';
-import { labelError } from '@/domain/day/extra-draft';
 import { overrideDraft } from '@/domain/day/override-draft';
 import { fallbackNote, ringStory } from '@/domain/day/ring-story';
+import { getLabelError } from '@/domain/edits/label-error';
 import { withNewMission } from '@/domain/rings/mission';
 import { ringFor } from '@/domain/rings/ring';
 import { quotaIn } from '@/domain/serious/quota';
@@ -111,8 +111,8 @@ describe('the override editor opens on what really rings', () => {
 });
 
 test('a label is measured trimmed, with an emoji as one character', () => {
-  expect(labelError(` ${'😴'.repeat(60)} `)).toBeNull();
-  expect(labelError('😴'.repeat(61))).toContain('This one has 61.');
+  expect(getLabelError(` ${'😴'.repeat(60)} `, 'label')).toBeNull();
+  expect(getLabelError('😴'.repeat(61), 'label')).toContain('This one has 61.');
 });
 
 test('the meter plans no use while steps cannot be counted', () => {

@@ -1,16 +1,14 @@
 import { useCallback, useEffect, useMemo } from 'react';
 import {
   Easing,
+  type FrameInfo,
   ReduceMotion,
+  type SharedValue,
   useFrameCallback,
   useReducedMotion,
   useSharedValue,
   withTiming,
-  type FrameInfo,
-  type SharedValue,
 } from 'react-native-reanimated';
-
-import type { Stage } from '@/components/scene/stage';
 
 const STRIDES_PER_SECOND = 1.9;
 /** Long enough to join one batch of steps to the next. */
@@ -21,7 +19,7 @@ const PACE_CHANGE = { duration: 300 };
 /** A pause longer than this, such as time in the background, is not caught up. */
 const LONGEST_FRAME_MS = 50;
 
-interface SceneMotion {
+export interface SceneMotion {
   /** The progress, smoothed. It sets the light. */
   light: SharedValue<number>;
   /** The progress that sets where things are. With reduced motion it does not glide. */
@@ -32,11 +30,6 @@ interface SceneMotion {
   pace: SharedValue<number>;
   strides: SharedValue<number>;
   seconds: SharedValue<number>;
-}
-
-export interface LayerProps {
-  stage: Stage;
-  motion: SceneMotion;
 }
 
 /** Turns the scene's props into shared values, so that no frame needs a React render. */

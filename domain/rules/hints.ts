@@ -1,0 +1,33 @@
+import { LAST_WEEK, type Rule, type SimpleRule } from '@/types/rule';
+
+import { describeWeekdays } from '../describe';
+import { rulesOfKind } from '../resolution/rules-of-kind';
+
+const FIFTH_WEEK = 5;
+
+export function getOneDayHint({ weekdays }: SimpleRule, rules: readonly Rule[]): string | null {
+  const ownerRule = rulesOfKind(rules, 'weekday').find((rule) =>
+    weekdays.every((day) => rule.weekdays.includes(day)),
+  );
+  return ownerRule && ownerRule.weekdays.length > 1
+    ? `A change gives ${describeWeekdays(weekdays)} its own rule. The rest of ${describeWeekdays(ownerRule.weekdays)} stays as it is.`
+    : null;
+}
+
+export function getKindHint({ id, kind, time, weeks }: SimpleRule, rules: readonly Rule[]): string | null {
+  if (kind === 'holiday') {
+    return time === null
+      ? 'Holidays are OFF. Switch on Ring to wake at a set time on every holiday instead.'
+      : 'This time rings on every holiday, even one that falls on a day you have OFF.';
+  }
+  if (kind === 'nthWeek') {
+    return weeks.includes(FIFTH_WEEK) && !weeks.includes(LAST_WEEK)
+      ? 'Only some months have a 5th. For the final one of every month, pick Last.'
+      : null;
+  }
+  const reservedWeekdays = rulesOfKind(rules, 'weekday').flatMap((rule) =>
+    rule.id === id ? [] : rule.weekdays,
+  );
+  if (reservedWeekdays.length === 0) return null;
+  return `Your other rules hold ${reservedWeekdays.length === 7 ? 'every day' : describeWeekdays(reservedWeekdays)}.`;
+}
