@@ -7,7 +7,9 @@ import { licences } from '@/services/licences';
 const named = (name) => licences().find((entry) => entry.name === name);
 
 it('lists bundled code and native modules, and no build tools', () => {
-  expect(['react', 'luxon', 'scheduler', 'unimodules-app-loader'].filter((name) => !named(name))).toEqual([]);
+  expect(['react', 'zustand', 'scheduler', 'unimodules-app-loader'].filter((name) => !named(name))).toEqual(
+    [],
+  );
   expect(['jest', 'typescript', 'metro', 'react-native-web', 'alarm-stream'].filter(named)).toEqual([]);
 });
 
@@ -38,9 +40,9 @@ describe('reading installed packages', () => {
     readLicences(names.map((name) => path.join(ROOT, 'node_modules', name))).slice(1);
 
   it('gives one text to packages that differ only in holder, title and wrapping', () => {
-    const found = read('react', 'luxon', 'expo', 'react');
+    const found = read('react', 'zustand', 'expo', 'react');
     expect(found.map(({ copyright }) => copyright)).toEqual(
-      ['650 Industries', 'JS Foundation', 'Meta Platforms'].map((holder) => expect.stringContaining(holder)),
+      ['650 Industries', 'Meta Platforms', 'Paul Henschel'].map((holder) => expect.stringContaining(holder)),
     );
     expect(new Set(found.map(({ text }) => text)).size).toBe(1);
     expect(found[0].text).toMatch(/^Permission is hereby granted[^]*DEALINGS IN THE SOFTWARE\.$/);
