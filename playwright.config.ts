@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type Project } from '@playwright/test';
 
 const APP_URL = process.env.APP_URL;
 const CHROMIUM = process.env.CHROMIUM;
@@ -11,7 +11,7 @@ const TEST_PORT = process.env.TEST_PORT ?? '8099';
 function findChromium(): string {
   const names = CHROMIUM ? [CHROMIUM] : ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
   const found = names
-    .flatMap((name) => PATH.split(path.delimiter).map((folder) => path.resolve(folder, name)))
+    .flatMap((name) => PATH.split(path.delimiter).map((directory) => path.resolve(directory, name)))
     .find((file) => existsSync(file));
   if (!found) throw new Error('Chromium was not found. Put it on PATH, or set CHROMIUM to its path.');
   return found;
@@ -19,8 +19,18 @@ function findChromium(): string {
 
 const baseURL = APP_URL ?? `http://127.0.0.1:${TEST_PORT}`;
 
+// Reduced motion stops the looping animations, so that a layout is stable when it is measured or captured.
+const SCREENS_PROJECT: Project = {
+  testDir: 'test/screens',
+  use: { contextOptions: { reducedMotion: 'reduce' } },
+};
+
 export default defineConfig({
-  testDir: 'test/browser',
+  projects: [
+    { name: 'browser', testDir: 'test/browser' },
+    { name: 'screens', ...SCREENS_PROJECT },
+    { name: 'screenshots', ...SCREENS_PROJECT, testMatch: 'screenshots.ts' },
+  ],
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   timeout: 60_000,
