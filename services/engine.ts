@@ -12,7 +12,7 @@ import type { Device, NotificationEvent } from './device';
 import { createEngineLoop, type Turn } from './engine-loop';
 import type { EngineState } from './engine-state';
 import { createPurchases, type Purchases } from './purchases';
-import { stepCounter } from './step-counter';
+import { createStepCounter } from './step-counter';
 
 export type EditResult = { ok: true } | Refusal;
 
@@ -73,7 +73,7 @@ export function createEngine(device: Device): Engine {
   const bounded = withDeadlines(device);
   const loop = createEngineLoop(
     bounded,
-    stepCounter(bounded.motion, (id, steps) => void act(recordSteps(id, steps))),
+    createStepCounter(bounded.motion, (id, steps) => void act(recordSteps(id, steps))),
   );
   const purchases = device.billing ? createPurchases(device.billing, loop) : null;
   let started: Promise<void> | undefined;

@@ -14,7 +14,10 @@ import { newRing, RING_LENGTH, ringFor } from './ring';
 /** An alarm whose time has come, with when and whether it sounded as far as the phone's traces tell. */
 export interface Fire {
   ring: Ring;
-  wantsSerious: boolean;
+  /** Whether the user set the alarm as Serious. */
+  setAsSerious: boolean;
+  /** False if the phone has already delivered it as a regular alarm. */
+  canStartMission: boolean;
 }
 
 /** A phone takes a moment to deliver an alarm and start the app. */
@@ -67,10 +70,11 @@ export function findFires(log: AlarmLog, moment: Moment): Fire[] {
     const startsLate = late < ON_TIME ? !aboutToSound : sounded === 'no' && !over;
     // An alarm that is over, or that an unreadable ledger cannot judge, is what the phone was given.
     const repeated = displayed.some(({ ringId, kind }) => ringId === ring.id && kind === 'repeat');
-    const asArmed = over || moment.incomplete ? (armed?.serious ?? (repeated || !over)) : true;
+    const canStartMission = over || moment.incomplete ? (armed?.serious ?? (repeated || !over)) : true;
     return {
       ring: { ...ring, sounded, soundsAt: startsLate ? now : dueAt },
-      wantsSerious: alarm.serious && asArmed,
+      setAsSerious: alarm.serious,
+      canStartMission,
     };
   }
 
@@ -94,7 +98,9 @@ export function findFires(log: AlarmLog, moment: Moment): Fire[] {
     const ring = alarm
       ? ringFor(schedule, alarm)
       : newRing({ ...shown, id: shown.ringId, label: 'Alarm' }, now - late, defaultSnooze(moment.settings));
-    return [{ ring: { ...ring, sounded: 'yes', soundsAt: now }, wantsSerious: false }];
+    return [
+      { ring: { ...ring, sounded: 'yes', soundsAt: now }, setAsSerious: false, canStartMission: false },
+    ];
   }
 
   const fires = [

@@ -3,7 +3,7 @@ import type { Instant } from '@/types/fields';
 import type { AlarmLog, Ring, SeriousRing } from '@/types/ring';
 import type { RingRecords } from '@/types/stored-data';
 
-import { charge } from '../serious/ledger';
+import { canCharge, charge } from '../serious/ledger';
 import { timestampOf } from '../time/dates';
 import { type Fire, findFires } from './fires';
 import { readNotificationId } from './ids';
@@ -36,11 +36,15 @@ function account(records: RingRecords, ring: SeriousRing, moment: Moment): RingR
   return putRing(ring.sounded === 'no' ? records : { ...records, uses }, ring);
 }
 
-function start(records: RingRecords, { ring, wantsSerious }: Fire, moment: Moment): RingRecords {
+function startRing(records: RingRecords, fire: Fire, moment: Moment): RingRecords {
+  const { ring, setAsSerious, canStartMission } = fire;
   const ringing: Ring = { ...ring, state: 'ringing' };
   const tooLate = ring.sounded === 'no' && moment.now >= ringDeadline(ring);
-  if (!wantsSerious || tooLate) return putRing(records, ringing);
+  if (!setAsSerious || tooLate) return putRing(records, ringing);
   if (moment.motionBlock) return putRing(records, asRegular(ring, moment.motionBlock, ring.soundsAt));
+  if (!canCharge(records.uses, ring.date, moment.premium))
+    return putRing(records, asRegular(ring, 'noUses', ring.soundsAt));
+  if (!canStartMission) return putRing(records, ringing);
 
   const started = account(records, withNewMission(ringing, moment.settings), moment);
   const [running, newcomer] = started.alarms.rings.filter(isSerious);
@@ -85,7 +89,7 @@ export function settle(before: RingRecords, moment: Moment): RingRecords {
   for (const fire of fires) {
     if (known.has(fire.ring.id)) continue;
     known.add(fire.ring.id);
-    records = start(passTime(records, fire.ring.soundsAt, moment), fire, moment);
+    records = startRing(passTime(records, fire.ring.soundsAt, moment), fire, moment);
   }
 
   records = passTime(records, moment.now, moment);

@@ -24,6 +24,11 @@ function nextKind(uses: readonly SeriousUse[], date: LocalDate, premium: boolean
   return monthlyCharge(uses, monthOf(date)) ? null : 'monthly';
 }
 
+/** Whether `date` is already charged, or a use is left for it. */
+export function canCharge(uses: readonly SeriousUse[], date: LocalDate, premium: boolean): boolean {
+  return chargeOn(uses, date) !== undefined || nextKind(uses, date, premium) !== null;
+}
+
 /** The ledger with `date` paid for, or null when no use is left. A date is never charged twice. */
 export function charge(
   uses: SeriousUse[],

@@ -39,6 +39,58 @@ describe.each(PLATFORMS)('Serious Alarm on %s', (platform) => {
     expect(rings.map(({ serious }) => serious)).toEqual([true, true, true, true, false, true, false, false]);
   });
 
+  test('an unused monthly use does not carry over', async () => {
+    const uses = ['01', '02', '03'].map((day) => ({
+      date: `2026-12-${day}`,
+      kind: 'trial',
+      usedAt: `2026-12-${day}T11:30:00Z`,
+    }));
+    const phone = await installSerious({ uses });
+    await phone.advanceTo(march(5, '12:00'));
+    expect(phone.uses().slice(uses.length)).toMatchObject([{ date: '2027-03-02', kind: 'monthly' }]);
+  });
+
+  test('a fire with the app closed and no use left records the noUses fallback', async () => {
+    const phone = await installSerious();
+    await phone.kill();
+    await phone.advanceTo(march(6, '12:00'));
+    await phone.open();
+    expect(phone.history().map(({ fallback }) => fallback)).toEqual([null, null, null, null, 'noUses']);
+  });
+
+  test('a fire with the app closed and motion denied records the denied fallback', async () => {
+    const phone = await installSerious();
+    await phone.setPermission('motion', false);
+    await phone.kill();
+    await phone.advanceTo(march(2, '12:00'));
+    await phone.open();
+    expect(phone.history()).toMatchObject([{ mission: null, fallback: 'denied' }]);
+  });
+
+  describe('started from the notification with motion access undetermined', () => {
+    async function startFromNotification() {
+      const phone = await installSerious();
+      phone.system.state.permissions.motion = 'undetermined';
+      await phone.kill();
+      await phone.advanceTo(march(2, '06:30'));
+      await phone.press(phone.delivered().at(-1)!.id, 'Start walking');
+      return phone;
+    }
+
+    test('does not subscribe to the pedometer', async () => {
+      const phone = await startFromNotification();
+      expect(phone.rings()).toMatchObject([{ state: 'missionActive' }]);
+      expect(phone.launcher.app!.process.stepWatchers.size).toBe(0);
+    });
+
+    test('counts steps once access is granted', async () => {
+      const phone = await startFromNotification();
+      await phone.startWalking();
+      await phone.walk(20);
+      expect(phone.rings()).toMatchObject([{ mission: { steps: 20 } }]);
+    });
+  });
+
   test('only the goal ends it, as fixed at the fire', async () => {
     const phone = await walking();
     const { id } = phone.rings()[0];
