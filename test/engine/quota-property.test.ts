@@ -39,8 +39,8 @@ const anyEvent = fc.oneof(
   event('app', fc.tuple(fc.constantFrom('kill', 'open', 'background')), (verb) => (phone) => phone[verb]()),
   event(
     'killAtCall',
-    fc.tuple(fc.integer({ min: 1, max: 30 })),
-    (call) => (phone) => phone.faults.killAt(call, 'after'),
+    fc.tuple(fc.integer({ min: 1, max: 30 }), fc.constantFrom('before', 'after')),
+    (call, moment) => (phone) => phone.faults.killAt(call, moment),
   ),
   event(
     'moveClockHours',

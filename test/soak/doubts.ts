@@ -1,10 +1,14 @@
+import type { DeviceCall } from '@/dev/phone/faults';
 import type { EngineState } from '@/services/engine-state';
 
 import type { DueAlarm } from './model/calendar';
-import type { Rings } from './model/rings';
+import { MISSION_LENGTH, type Rings } from './model/rings';
 import { dateAt, instantOf } from './model/time';
 import type { Seen } from './observer';
 import type { Cause } from './tally';
+
+/** The reads from which the app infers what a closed iPhone delivered. */
+const EVIDENCE_CALLS: DeviceCall[] = ['storage.get', 'access.read', 'notifier.displayedIds'];
 
 export const movesTime = (event?: Cause) => event === 'off' || event === 'zone' || event === 'clock';
 
@@ -19,7 +23,7 @@ export class Doubts {
   upsets: Cause[] = [];
   lastScreen?: EngineState;
   /** Due on a closed iPhone. Its app will judge them later, by the permissions and traces that it finds. */
-  private unwatched: string[] = [];
+  private unwatched: DueAlarm[] = [];
 
   constructor(private readonly rings: Rings) {}
 
@@ -30,9 +34,11 @@ export class Doubts {
   beforeStep(seen: Seen, event?: Cause) {
     for (const cause of [event, seen.trouble]) if (cause) this.upsets.push(cause);
     if (seen.unsaved || (movesTime(event) && seen.screens.length === 0)) this.add(this.underWay);
-    if (seen.trouble || event === 'motion' || event === 'clock') this.add(this.unwatched);
+    const readFailed = seen.struck.some(({ call, killed }) => !killed && EVIDENCE_CALLS.includes(call));
+    if (readFailed || event === 'motion') this.add(this.unwatched.map(({ id }) => id));
     if (event !== 'clock') return;
     // It cannot tell how much time passed before the clock moved, nor whether that clock was right.
+    this.add(this.unwatched.filter(({ at }) => at + MISSION_LENGTH > seen.now).map(({ id }) => id));
     const believedUnderWay = this.lastScreen!.data.alarms.rings.map(({ id }) => id);
     this.add(believedUnderWay.filter((id) => !this.underWay.includes(id)));
     this.add([...this.rings.spent].filter((id) => id > `reminder|${dateAt(seen.now, seen.zone)}`));
@@ -43,14 +49,16 @@ export class Doubts {
     this.lastScreen = seen.screens.at(-1) ?? this.lastScreen;
   }
 
-  fellDueUnwatched(id: string) {
-    this.unwatched.push(id);
-    this.addIfUpset(id);
+  /** A delivered notification is proof whatever the clock did, unless the app's record of its triggers is stale. */
+  recordUnwatched(alarm: DueAlarm, { delivered }: Seen) {
+    this.unwatched.push(alarm);
+    const isProven = delivered.some(({ id }) => id === alarm.id) && this.upsets.every(movesTime);
+    if (!isProven) this.addIfUpset(alarm.id);
   }
 
   /** Its first ring was not heard, but a follow-up or a repeat was. */
   echoed(id: string) {
-    if (this.unwatched.includes(id)) this.ids.add(id);
+    if (this.unwatched.some((alarm) => alarm.id === id)) this.ids.add(id);
   }
 
   addIfUpset(id: string) {

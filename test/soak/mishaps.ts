@@ -34,6 +34,7 @@ const FALLIBLE: DeviceCall[] = [
   'notifier.pendingIds',
   'notifier.displayedIds',
   'access.read',
+  'billing.getEntitlement',
   'speaker.ring',
   'speaker.silence',
 ];
@@ -99,6 +100,7 @@ export function mishaps(world: World, dice: Dice) {
     const [label, change] = dice.pick([
       ['buy a monthly plan', () => store.grant('monthly')],
       ['buy lifetime', () => store.grant('lifetime')],
+      ['Premium lapses', store.lapse],
       ['Premium lapses', store.lapse],
       ['cancel the renewal', store.cancelRenewal],
       ['the next renewal will fail', store.failRenewal],

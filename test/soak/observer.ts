@@ -19,7 +19,7 @@ export type Seen = ReturnType<Observer['look']>;
 /** The real engine on a simulated phone, watched from outside. */
 export class Observer {
   private screens: EngineState[] = [];
-  private counted = { looks: 0, deliveries: 0, overflows: 0 };
+  private counted = { looks: 0, deliveries: 0, overflows: 0, storeRequests: 0 };
   private wasCalm = true;
 
   readonly phone = createPhone({
@@ -31,7 +31,7 @@ export class Observer {
   });
 
   look() {
-    const { state, faults, calls, notifications } = this.phone.system;
+    const { state, faults, calls, notifications, store } = this.phone.system;
     const { now, zone, app, playing } = this.phone.status();
     const screens = this.screens.splice(0);
     const struck = faults.struck.splice(0);
@@ -47,7 +47,13 @@ export class Observer {
 
     const before = this.counted;
     const looks = calls['notifier.pendingIds'] ?? 0;
-    this.counted = { looks, deliveries: state.deliveries.length, overflows: notifications.overflows };
+    const storeRequests = calls['billing.getEntitlement'] ?? 0;
+    this.counted = {
+      looks,
+      deliveries: state.deliveries.length,
+      overflows: notifications.overflows,
+      storeRequests,
+    };
 
     // After trouble the app is held to account again once it has had a fresh look at the phone.
     const calm = screens.length > 0 && !trouble && (this.wasCalm || looks > before.looks);
@@ -74,6 +80,8 @@ export class Observer {
       /** A trigger that is overdue and still listed takes the last slot for a minute. */
       arriving: state.pending.some(({ at }) => at <= now),
       overflowed: notifications.overflows > before.overflows,
+      storePremium: store.entitlement().premium,
+      storeResponded: storeRequests > before.storeRequests && store.state.getState().online,
     };
   }
 }

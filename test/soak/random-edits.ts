@@ -55,12 +55,13 @@ export function randomEdit(dice: Dice, { data, zone, holidaysOn }: Facts, now: n
     createdAt: new Date(now).toISOString(),
   });
   const simple = (kind: SimpleRule['kind'], most: number): SimpleRule => ({ ...rule(kind, most), kind });
-  const rota = (): RotaRule => ({
+  const createRota = (pattern: string): RotaRule => ({
     ...rule('rota', 3),
     kind: 'rota',
     startDate: date(-10, 10),
     endDate: dice.percent(50) ? date(10, 60) : null,
-    pattern: dice.pick(PATTERNS),
+    pattern,
+    ...(dice.percent(50) && { startDay: dice.between(2, pattern.length) }),
     shifts: ['D', 'N'].map((code) => ({ code, name: code, time: time(), serious: dice.percent(30) })),
     ringsOnHolidays: dice.percent(50),
   });
@@ -98,7 +99,7 @@ export function randomEdit(dice: Dice, { data, zone, holidaysOn }: Facts, now: n
     [6, () => named(rules.saveWeekdayAlone, simple('weekday', 5))],
     [1, () => named(rules.saveRule, simple('holiday', 1))],
     [2, () => named(rules.saveRule, simple('nthWeek', 2))],
-    [2, () => named(rules.saveRotaEndingPrevious, rota())],
+    [3, () => named(rules.saveRotaEndingPrevious, createRota(dice.pick(PATTERNS)))],
     [1, () => named(rules.setRuleEnabled, anyOf(data.rules), dice.percent(50))],
     [1, () => named(rules.deleteRule, anyOf(data.rules))],
     [3, () => named(exceptions.setSeriousDate, date(), dice.percent(80))],

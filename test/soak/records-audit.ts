@@ -1,10 +1,12 @@
 import { deepStrictEqual, fail } from 'node:assert';
+import { isDeepStrictEqual } from 'node:util';
 
 import type { Ring as StoredRing } from '@/types/ring';
 import type { RingRecords } from '@/types/stored-data';
 
 import { isLawful, paidFor, type Use } from './model/quota';
 import { type Ring, RING_LENGTH, type Rings } from './model/rings';
+import { count, type Tally } from './tally';
 
 function inModelTerms({
   id,
@@ -29,11 +31,13 @@ export class RecordsAudit {
   constructor(
     private readonly rings: Rings,
     private readonly inDoubt: Set<string>,
+    private readonly tally: Tally,
   ) {}
 
   check(records: RingRecords, now: number, mayHaveForgotten: boolean) {
     const underWay = records.alarms.rings.map(inModelTerms);
     const uses = records.uses.map(({ date, kind }) => ({ date, kind }));
+    count(this.tally, 'Checked', 'comparisons of rings under way and charges');
     if (this.inDoubt.size === 0) {
       deepStrictEqual(byId(underWay), byId(this.rings.underWay));
       deepStrictEqual(uses, this.rings.uses);
@@ -41,8 +45,16 @@ export class RecordsAudit {
     }
     this.checkOtherRings(underWay, now);
     this.checkOtherCharges(uses);
+    this.countDifferences(underWay, uses);
     Object.assign(this.rings, { underWay, uses });
     this.acceptHistory(records, mayHaveForgotten);
+  }
+
+  private countDifferences(underWay: Ring[], uses: Use[]) {
+    if (!isDeepStrictEqual(byId(underWay), byId(this.rings.underWay)))
+      count(this.tally, 'Tolerated', 'comparisons with different rings under way');
+    if (!isDeepStrictEqual(uses, this.rings.uses))
+      count(this.tally, 'Tolerated', 'comparisons with different charges');
   }
 
   private checkOtherRings(underWay: Ring[], now: number) {

@@ -6,6 +6,8 @@ import { parseArgs } from 'node:util';
 import { LIFE_DAYS, soak } from './life';
 import { addUp, count, describeTally, type Tally } from './tally';
 
+const PROGRESS_INTERVAL = 100;
+
 const { values } = parseArgs({
   options: {
     days: { type: 'string', default: '100000' },
@@ -31,6 +33,7 @@ async function runShard(shard: number) {
       console.error(`${message}\n`);
       count(tally, 'Failed', 'seeds');
     });
+    if ((life + 1) % PROGRESS_INTERVAL === 0) console.log(`Finished seed ${firstSeed + life}.`);
   }
   process.send!(tally);
 }

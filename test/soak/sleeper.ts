@@ -12,6 +12,7 @@ import type { Dice } from './dice';
 import { HOUR } from './model/time';
 import { type Seen, soundOf } from './observer';
 import { randomEdit } from './random-edits';
+import { count } from './tally';
 import type { World } from './world';
 
 /** What a person does in the app and on its notifications. */
@@ -78,6 +79,7 @@ export function sleeper(world: World, dice: Dice) {
       else rings.spent.delete(alarm.id);
     };
     await tap(`I'm already up for ${alarm.id}`, skipAlarm(next), setSkipped(applies));
+    if (applies) count(world.tally, 'Simulated', 'skipped alarms');
     if (phone.launcher.isForeground && dice.percent(30))
       await tap('Undo', undoSkip(alarm.id), setSkipped(false));
   });

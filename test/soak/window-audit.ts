@@ -2,13 +2,14 @@ import { fail } from 'node:assert';
 
 import { firstSound, isPartOf, type Model, type Sound, WINDOW } from './model/model';
 import type { Ring } from './model/rings';
+import { SECOND } from './model/time';
 import { describeSound, type Seen } from './observer';
 import type { Cause } from './tally';
 
 /** So many first rings fit beside everything that outranks them, on either platform. */
 const ALWAYS_FIT = 12;
 
-const nameOf = ({ id, kind, at }: Sound) => `${id} ${kind} ${at}`;
+const nameOf = ({ id, kind, at }: Sound) => `${id} ${kind} ${at / SECOND}`;
 
 /** Compares what the phone holds with what is due, and keeps the reason for each thing that it lacks. */
 export class WindowAudit {

@@ -12,9 +12,14 @@ import { Model, PLATFORMS } from './model/model';
 import { endOf } from './model/rings';
 import { wallClock } from './model/time';
 import { Observer, type Seen } from './observer';
-import { count, type Tally } from './tally';
+import { type Cause, count, type Tally } from './tally';
 
 const TRACE_STEPS = 40;
+const EVENT_LABELS: Partial<Record<Cause, string>> = {
+  off: 'reboots',
+  zone: 'zone changes',
+  clock: 'clock changes',
+};
 
 /** A phone and the model of it, moved on together one audited step at a time. */
 export class World {
@@ -26,7 +31,7 @@ export class World {
   /** Time that has really passed, whatever the clock was set to. */
   elapsed = 0;
 
-  constructor(private readonly tally: Tally) {}
+  constructor(readonly tally: Tally) {}
 
   get now() {
     return this.phone.system.clock.now();
@@ -56,6 +61,7 @@ export class World {
     for (const { killed } of seen.struck)
       count(this.tally, 'Simulated', killed ? 'kills during a call' : 'failed calls');
     count(this.tally, 'Simulated', 'steps');
+    if (step.event) count(this.tally, 'Simulated', EVENT_LABELS[step.event] ?? 'permission changes');
     this.audit.check(seen, step);
   }
 
@@ -94,7 +100,8 @@ export class World {
         onDisk.every((saved) => saved === (result?.ok ?? onDisk[0])),
         `Not saved as reported: ${label}`,
       );
-      if (!onDisk[0]) changes = {};
+      if (onDisk[0]) count(this.tally, 'Saved edits', label.split(' ')[0]);
+      else changes = {};
     };
     await this.step(label, save, { effect: () => model.learn({ data: { ...data, ...changes } }) });
   }

@@ -35,8 +35,8 @@ function rotaOn(date: string, { data, zone, premium, lapsedAt }: Facts) {
   for (const rule of data.rules) {
     if (rule.kind !== 'rota' || !rule.enabled) continue;
     if (date < rule.startDate || (rule.endDate && date > rule.endDate)) continue;
-    const code =
-      rule.pattern[(plainDate(date).serial - plainDate(rule.startDate).serial) % rule.pattern.length];
+    const cycleStart = plusDays(rule.startDate, 1 - (rule.startDay ?? 1));
+    const code = rule.pattern[(plainDate(date).serial - plainDate(cycleStart).serial) % rule.pattern.length];
     const shift = rule.shifts.find((candidate) => candidate.code === code);
     return { ...rule, time: shift?.time ?? null, serious: shift?.serious ?? false };
   }
@@ -102,4 +102,16 @@ export function dueOn(date: string, facts: Facts): DueAlarm[] {
     else alarms.push({ ...alarm, ...snooze, id: `${date}T${alarm.time}~${source}`, date, at });
   }
   return alarms.sort((a, b) => a.at - b.at);
+}
+
+/** The kind of record behind an alarm, for the report of what a run covered. */
+export function describeSource({ id, date }: DueAlarm, { data, premium }: Facts): string {
+  const [, sourceId] = id.split('~');
+  const rule = data.rules.find((candidate) => candidate.id === sourceId);
+  if (!rule) return sourceId === 'override' ? 'override' : 'extra';
+  if (rule.kind === 'rota' && !premium) return 'rota, in the grace period';
+  if (rule.kind === 'rota' && rule.startDay) return 'rota, with a startDay';
+  if (rule.kind === 'nthWeek' && !rule.weeks.includes(Math.ceil(plainDate(date).day / 7)))
+    return 'nthWeek, last week';
+  return rule.kind;
 }

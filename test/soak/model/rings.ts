@@ -3,6 +3,7 @@ import { paidFor, type Use } from './quota';
 import { HOUR, MINUTE } from './time';
 
 export const RING_LENGTH = 10 * MINUTE;
+export const MISSION_LENGTH = 2 * HOUR;
 export const REPEATS = 10;
 
 interface Mission {
@@ -29,7 +30,7 @@ export function ringOf(alarm: DueAlarm, soundsAt: number, serious: boolean, { da
   const { id, date, snoozeMinutes, snoozeCount } = alarm;
   const { stepGoal: goal, repeatMinutes } = data.settings;
   const untouched = { lastRepeat: REPEATS, hushedRepeat: null, started: false, steps: 0, joined: [] };
-  const mission = serious ? { goal, repeatMinutes, endsBy: soundsAt + 2 * HOUR, ...untouched } : null;
+  const mission = serious ? { goal, repeatMinutes, endsBy: soundsAt + MISSION_LENGTH, ...untouched } : null;
   return { id, date, soundsAt, snoozeMinutes, snoozesLeft: snoozeCount, mission };
 }
 
