@@ -1,35 +1,50 @@
 import { PREVIEW_MS, RING_LIMIT_MS, RISE_MS, VIBRATION } from '@/constants/ring-style';
 import type { AlarmStream } from '@/modules/alarm-stream';
 import type { Speaker } from '@/services/device';
+import type { AlarmSound } from '@/types/notification';
 
 import { handSoundToPlayer } from './notifee/ring-service';
 
-const HEARTBEAT_MS = 60_000;
+const HEARTBEAT_INTERVAL_MS = 60_000;
 
-/** Plays on Android's alarm stream: at alarm volume, in silent mode, and with the app off screen. */
+/** Plays on Android's alarm stream: at alarm volume, in silent mode, and with the app in the background. */
 export function createAlarmSpeaker(stream: AlarmStream): Speaker {
-  let previews = 0;
-  let heartbeat: ReturnType<typeof setInterval> | undefined;
+  let latestPreviewId = 0;
+  let heartbeatTimer: ReturnType<typeof setInterval> | undefined;
+
+  function startPlayer({ soundId, vibrate }: AlarmSound): Promise<void> {
+    return stream.ring(soundId, vibrate ? VIBRATION : null, RISE_MS, RING_LIMIT_MS);
+  }
+
+  /**
+   * Resets the player's RING_LIMIT_MS timeout, which a Serious alarm exceeds.
+   * Restarts a player that has failed, because the notifications are muted once it has started.
+   */
+  async function sendHeartbeat(sound: AlarmSound): Promise<void> {
+    const isPlaying = await stream.prolong();
+    const wasSilenced = heartbeatTimer === undefined;
+    if (!isPlaying && !wasSilenced) await startPlayer(sound);
+  }
 
   return {
     worksInBackground: true,
-    async ring({ soundId, vibrate }) {
-      await stream.ring(soundId, vibrate ? VIBRATION : null, RISE_MS, RING_LIMIT_MS);
-      // A Serious alarm outlasts the limit, which is only for a player that JavaScript has lost.
-      clearInterval(heartbeat);
-      heartbeat = setInterval(() => stream.prolong().catch(console.warn), HEARTBEAT_MS);
-      // The player is sounding, so the ring has not failed even if a notification goes on sounding too.
+    async ring(sound) {
+      await startPlayer(sound);
+      clearInterval(heartbeatTimer);
+      heartbeatTimer = setInterval(() => sendHeartbeat(sound).catch(console.warn), HEARTBEAT_INTERVAL_MS);
+      // The player has started, so a failure to mute the notifications does not fail the ring.
       await handSoundToPlayer().catch(console.warn);
     },
-    silence() {
-      clearInterval(heartbeat);
-      return stream.silence();
+    async silence() {
+      clearInterval(heartbeatTimer);
+      heartbeatTimer = undefined;
+      await stream.silence();
     },
     preview(soundId) {
-      const own = ++previews;
+      const previewId = ++latestPreviewId;
       stream.preview(soundId, PREVIEW_MS).catch(console.warn);
       return () => {
-        if (own === previews) stream.endPreview().catch(console.warn);
+        if (previewId === latestPreviewId) stream.endPreview().catch(console.warn);
       };
     },
   };

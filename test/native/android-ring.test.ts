@@ -164,6 +164,27 @@ test("the player's time-out is put off for as long as the engine wants the ring"
   expect(jest.getTimerCount()).toBe(0);
 });
 
+test('a player that fails during a ring is restarted within a minute', async () => {
+  const phone = await ringing();
+  phone.playing = null;
+
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(phone.playing).toBe(SOUND.soundId);
+});
+
+test('a player that is silenced during a heartbeat is not restarted', async () => {
+  const phone = await ringing();
+  phone.playing = null;
+
+  // The synchronous variant returns while the heartbeat still awaits `prolong`.
+  jest.advanceTimersByTime(60_000);
+  await phone.speaker.silence();
+  await settle();
+
+  expect(phone.playing).toBeNull();
+});
+
 test('ending a preview ends neither a ring nor a later preview', async () => {
   const phone = await ringing();
   const endFirst = phone.speaker.preview('sunrise');

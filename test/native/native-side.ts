@@ -35,7 +35,11 @@ function fakeAlarmStream(phone) {
   return {
     ring: jest.fn(async (sound) => void (phone.playing = sound)),
     prolong: jest.fn(async () => phone.playing !== null),
-    silence: async () => void (phone.playing = null),
+    async silence() {
+      const wasPlaying = phone.playing !== null;
+      phone.playing = null;
+      return wasPlaying;
+    },
     preview: jest.fn(async () => {}),
     endPreview: jest.fn(async () => {}),
     createChannel: async (id, name, sound, vibration) =>

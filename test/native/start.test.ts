@@ -89,3 +89,31 @@ test('on Android an unanswered alarm makes one sound for ten minutes, and then l
   expect(phone.sounding()).toEqual([]);
   expect(phone).toMatchObject({ service: null, runningServiceTasks: 0 });
 });
+
+describe('after the JavaScript runtime restarts during a ring on Android', () => {
+  /** Starts a second engine on the same storage, notifications and Kotlin player. */
+  async function restartRuntimeDuringRing() {
+    const phone = await closedApp('android');
+    await phone.advanceTo(ALARM);
+    jest.clearAllTimers();
+    const engine = phone.load('start').startNativeEngine();
+    return { phone, engine };
+  }
+
+  test('the ring continues', async () => {
+    const { phone } = await restartRuntimeDuringRing();
+
+    await settle();
+
+    expect(phone.sounding()).toEqual(['player']);
+  });
+
+  test('Stop silences the player when it is the first event', async () => {
+    const { phone, engine } = await restartRuntimeDuringRing();
+    const [notificationId] = phone.displayed.keys();
+
+    await engine.onNotification({ id: notificationId, action: 'stop' });
+
+    expect(phone.sounding()).toEqual([]);
+  });
+});
