@@ -36,7 +36,10 @@ export const RegionList = memo(function RegionList({
 
   return (
     <>
-      <View aria-live="polite">{found && <SectionLabel>{found}</SectionLabel>}</View>
+      {/* Android would flatten this layout-only view, and its live region with it. */}
+      <View aria-live="polite" collapsable={false}>
+        {found && <SectionLabel>{found}</SectionLabel>}
+      </View>
       {/* The key starts each search at the top of its results. */}
       <LongGroup
         key={query}

@@ -34,6 +34,7 @@ export function Text({
   align,
   heading,
   style,
+  'aria-live': ariaLive,
   ...props
 }: TextProps): ReactElement {
   const type = TYPE[variant];
@@ -48,6 +49,8 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={type.maxScale}
+      // React Native maps `aria-live` to this prop on View, but not on Text.
+      accessibilityLiveRegion={ariaLive === 'off' ? 'none' : ariaLive}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...props}
       style={[look, style]}

@@ -28,6 +28,7 @@ export function TextField({ label, hint, error, style, ...props }: TextFieldProp
         aria-label={label}
         aria-invalid={Boolean(error)}
         aria-describedby={error || hint ? noteId : undefined}
+        accessibilityHint={error || hint}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={TYPE.body.maxScale}
         placeholderTextColor={colors.onSurfaceVariant}
