@@ -19,15 +19,16 @@ export const OFF_CODE = 'O';
 
 const ruleFields = {
   id: IdSchema,
-  weekdays: v.optional(WeekdaysSchema, () => []),
-  weeks: v.optional(v.array(v.pipe(v.number(), v.values([1, 2, 3, 4, 5, LAST_WEEK]))), () => []),
+  weekdays: v.nullish(WeekdaysSchema, () => []),
+  weeks: v.nullish(v.array(v.pipe(v.number(), v.values([1, 2, 3, 4, 5, LAST_WEEK]))), () => []),
   /** Null is OFF. */
   time: v.nullable(TimeSchema),
   serious: v.optional(v.boolean(), false),
   snoozeMinutes: v.optional(wholeNumber(SNOOZE_MINUTES, 'The snooze interval'), SNOOZE_MINUTES.initial),
   snoozeCount: v.optional(wholeNumber(SNOOZE_COUNT, 'The snooze count'), SNOOZE_COUNT.initial),
   enabled: v.optional(v.boolean(), true),
-  createdAt: TimestampSchema,
+  /** Only a sort key, so a missing or invalid value must not discard the rule. */
+  createdAt: v.fallback(TimestampSchema, '1970-01-01T00:00:00.000Z'),
 };
 
 const ShiftSchema = v.object({
@@ -35,7 +36,7 @@ const ShiftSchema = v.object({
   name: v.pipe(LabelSchema, v.nonEmpty('Give each shift a name.')),
   time: TimeSchema,
   serious: v.optional(v.boolean(), false),
-  color: v.optional(v.string()),
+  color: v.optional(v.fallback(v.optional(v.string()), undefined)),
 });
 
 const SimpleRuleSchema = v.object({ ...ruleFields, kind: v.picklist(['weekday', 'holiday', 'nthWeek']) });

@@ -55,13 +55,20 @@ export function stateFor(setup: Setup): PhoneState {
   return state;
 }
 
+/** Adds an `id` to each record that has none. Schemas without that field drop it when they are read. */
+function addMissingIds(collectionName: string, rows: readonly (object | string)[]): (object | string)[] {
+  return rows.map((row, index) =>
+    typeof row === 'string' ? row : { id: `${collectionName}-${index}`, ...row },
+  );
+}
+
 /** Replaces the app's data with the setup's. */
 export function seed({ storage, secureStorage, store }: System, setup: Setup): void {
   const { firstRun, owns } = setup;
   storage.clear();
   secureStorage.clear();
   for (const name of COLLECTIONS) {
-    if (setup[name]) storage.set(STORAGE_KEYS[name], encodeStored(setup[name]));
+    if (setup[name]) storage.set(STORAGE_KEYS[name], encodeStored(addMissingIds(name, setup[name])));
   }
   const settings = firstRun
     ? setup.settings

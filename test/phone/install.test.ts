@@ -1,6 +1,6 @@
 import { createPhone } from '@/dev/phone/phone';
 import { officeWeek, shiftRota } from '@/dev/sample-data';
-import { MON_TO_FRI, MONDAY_NOON, weekdayRule } from '@/test/browser/support/records';
+import { MON_TO_FRI, MONDAY_NOON, rotaRule, weekdayRule } from '@/test/browser/support/records';
 
 test('the engine starts from what install seeds', async () => {
   const phone = createPhone();
@@ -40,4 +40,28 @@ test.each([officeWeek, shiftRota])('%p is valid, and sets alarms', async (sample
   await phone.install(sample());
   expect(phone.engine.store.getState().data.alarms.damaged).toEqual([]);
   expect(phone.pending().map(({ kind }) => kind)).toContain('ring');
+});
+
+test('a rota with only its own fields is scheduled', async () => {
+  const phone = createPhone();
+  const rota = {
+    kind: 'rota',
+    startDate: '2027-03-01',
+    endDate: null,
+    pattern: 'NNOO',
+    shifts: [{ code: 'N', name: 'Night', time: '17:00', serious: false }],
+    ringsOnHolidays: true,
+  };
+  await phone.install({ ...MONDAY_NOON, owns: 'lifetime', rules: [rota] });
+  expect(phone.pending()[0]).toMatchObject({ at: '2027-03-01T22:00:00.000Z', kind: 'ring' });
+});
+
+test.each([
+  { createdAt: 'yesterday' },
+  { weekdays: null, weeks: null },
+  { shifts: [{ code: 'N', name: 'Night', time: '17:30', serious: false, color: null }] },
+])('a rota is still scheduled with %j', async (fields) => {
+  const phone = createPhone();
+  await phone.install({ ...MONDAY_NOON, owns: 'lifetime', rules: [rotaRule('2027-03-01', 'NNOO', fields)] });
+  expect(phone.pending()[0]).toMatchObject({ at: '2027-03-01T22:30:00.000Z', kind: 'ring' });
 });
