@@ -18,6 +18,8 @@ interface RegionFile {
   incomplete: string[];
   /** The name to show, then other names to search by. */
   names: Record<string, string[]>;
+  /** By country code: states that have no table of their own and use the national one. */
+  stateNames: Record<string, string[]>;
 }
 
 interface Listing {
@@ -92,13 +94,26 @@ export function needsSubdivision(code: string | null): boolean {
   return code !== null && !codes.includes(code) && codes.some((other) => other.startsWith(`${code}-`));
 }
 
-/** Each typed word must start a word of a name or code. Exact matches lead; no words give every region. */
+/** True if each word of `foldedQuery` is a prefix of a word in `terms`. */
+function matchesQuery(terms: string[], foldedQuery: string): boolean {
+  return foldedQuery.split(' ').every((word) => terms.some((term) => ` ${term}`.includes(` ${word}`)));
+}
+
+function findCountriesByState(foldedQuery: string): Region[] {
+  const { stateNames } = regionFile();
+  return offeredRegions().filter(({ code }) =>
+    stateNames[code]?.some((stateName) => matchesQuery([fold(stateName)], foldedQuery)),
+  );
+}
+
+/**
+ * Searches names and codes, with exact matches first. A blank `query` returns every region.
+ * If no region matches, a state's name returns its country: "Texas" returns the United States.
+ */
 export function searchRegions(query: string): Region[] {
-  const typed = fold(query);
-  const words = typed.split(' ');
-  const isExact = ({ terms }: Listing): number => Number(terms.includes(typed));
-  return allListings()
-    .filter(({ terms }) => words.every((word) => terms.some((term) => ` ${term}`.includes(` ${word}`))))
-    .sort((a, b) => isExact(b) - isExact(a))
-    .map(({ region }) => region);
+  const foldedQuery = fold(query);
+  const matches = allListings().filter(({ terms }) => matchesQuery(terms, foldedQuery));
+  if (matches.length === 0) return findCountriesByState(foldedQuery);
+  const getRank = ({ terms }: Listing): number => (terms.includes(foldedQuery) ? 0 : 1);
+  return matches.sort((a, b) => getRank(a) - getRank(b)).map(({ region }) => region);
 }

@@ -6,17 +6,24 @@ import { StyleSheet, View } from 'react-native';
 import { NoticeLine } from '@/components/calendar/NoticeLine';
 import { PARTLY_COVERED } from '@/components/region/region-choices';
 import { SPACE } from '@/constants/scales';
+import { joinWithAnd } from '@/domain/lists';
 import { useEngineState } from '@/hooks/engine-provider';
 import { useLocale } from '@/hooks/use-app-state';
-import { findRegion, needsSubdivision, regionName } from '@/services/regions';
+import { findRegion, needsSubdivision, subdivisionsOf } from '@/services/regions';
 
 const EFFECT = 'Holidays ring like any other day.';
 
-/** A region that is not `saved` is only what the phone reports. */
-function wording(region: string | null, saved: boolean, year: number): { title: string; detail: string } {
+/** `isSaved` is false when `region` is only the device's region setting. */
+function getNoticeText(
+  region: string | null,
+  isSaved: boolean,
+  year: number,
+): { title: string; detail: string } {
   const title = `No holiday dates for ${findRegion(region) ? year : 'your region'}`;
-  if (region !== null && saved && PARTLY_COVERED.includes(region))
-    return { title, detail: `Only parts of ${regionName(region)} have them. ${EFFECT}` };
+  if (region !== null && isSaved && PARTLY_COVERED.includes(region)) {
+    const subdivisionNames = joinWithAnd(subdivisionsOf(region).map(({ shortName }) => shortName));
+    return { title, detail: `Sunfetch has them for ${subdivisionNames}. ${EFFECT}` };
+  }
   return {
     title: region === null || needsSubdivision(region) ? 'Choose your holiday region' : title,
     detail: EFFECT,
@@ -34,7 +41,7 @@ export function HolidayNotice({ year }: { year: number }): ReactElement | null {
     <View style={styles.notice}>
       <NoticeLine
         icon={Info}
-        {...wording(region, saved, year)}
+        {...getNoticeText(region, saved, year)}
         onPress={() => router.navigate('/settings/region')}
       />
     </View>

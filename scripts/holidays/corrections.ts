@@ -27,6 +27,7 @@ export const CORRECTIONS: Correction[] = [
   { region: 'SE', name: 'Midsummer Eve', dayOff: true, source: VACANZA },
   { region: 'SE', name: 'Christmas Eve', dayOff: true, source: VACANZA },
   { region: 'SE', name: 'New Year’s Eve', dayOff: true, source: VACANZA },
+  { region: 'CA-BC', name: 'National Day for Truth and Reconciliation', dayOff: true, source: VACANZA },
   { region: 'CA-ON', name: 'Easter Monday', dayOff: false, source: VACANZA },
   ...disputed('GH', [
     'Founders Day',

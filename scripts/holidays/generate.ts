@@ -5,6 +5,9 @@ import { buildTable } from './build-table';
 import { INCOMPLETE, OFFERED } from './offered';
 import { namesOf } from './region-names';
 
+/** Countries with only a national table, for which date-holidays names every state. */
+const STATE_SEARCH_COUNTRIES = ['AT', 'BR', 'ES', 'NZ', 'US'];
+
 const loaders = OFFERED.map(
   (code) => `  ${code.includes('-') ? `'${code}'` : code}: () => require('./${code}.json'),`,
 );
@@ -33,6 +36,11 @@ async function generate(): Promise<void> {
     .sort()
     .map((code) => [code, namesOf(library, code).slice(0, searchable.has(code) ? undefined : 1)]);
 
+  const stateNames = STATE_SEARCH_COUNTRIES.map((country) => [
+    country,
+    Object.values(library.getStates(country, 'en')),
+  ]);
+
   const tables = OFFERED.map((code) => ({ code, ...buildTable(Holidays, code) }));
   const incomplete = tables
     .filter(({ code, lacksEstimates }) => lacksEstimates || INCOMPLETE.includes(code))
@@ -46,7 +54,7 @@ async function generate(): Promise<void> {
   }
   writeAsset(
     'holidays/regions.json',
-    `{"incomplete":${JSON.stringify(incomplete)},\n"names":${jsonLines(Object.fromEntries(names))}}\n`,
+    `{"incomplete":${JSON.stringify(incomplete)},\n"names":${jsonLines(Object.fromEntries(names))},\n"stateNames":${jsonLines(Object.fromEntries(stateNames))}}\n`,
   );
   writeAsset('holidays/index.ts', INDEX);
   console.log(`Wrote holiday tables for ${tables.length} regions.`);

@@ -43,7 +43,7 @@ const NAMES: Record<string, string[]> = {
   TH: ['Thailand', 'ประเทศไทย', 'ไทย'],
   TR: ['Türkiye', 'Turkey'],
   TW: ['Taiwan', '台灣', '臺灣', '台湾'],
-  US: ['United States', 'USA'],
+  US: ['United States', 'USA', 'America'],
 };
 
 /** Every name of a country or subdivision, starting with the one to show. */

@@ -13,7 +13,7 @@ const isWeekday = (date) => new Date(date).getUTCDay() % 6 !== 0;
 const KNOWN_GAPS = {
   'AU-QLD': ['2026-08-12', '2027-08-11'],
   'CA-AB': ['2027-12-27'],
-  'CA-BC': ['2026-09-30', '2027-09-30', '2027-12-27'],
+  'CA-BC': ['2027-12-27'],
   'CA-ON': ['2026-12-28', '2027-12-27', '2027-12-28'],
   'CA-QC': ['2027-12-27'],
   'GB-SCT': ['2026-06-15'],
@@ -76,6 +76,7 @@ describe('what counts as a holiday', () => {
     ['SE', '2030-12-31', 'New Year’s Eve'],
     ['FI', '2030-06-21', 'Midsummer Eve'],
     ['FI', '2030-12-24', 'Christmas Eve'],
+    ['CA-BC', '2030-09-30', 'National Day for Truth and Reconciliation'],
     ['CH-ZH', '2028-08-01', 'Swiss National Day'],
   ])('%s %s is %s', (region, date, name) => {
     expect(on(region, date)).toMatchObject({ region, date, name });

@@ -53,7 +53,7 @@ describe('searchRegions', () => {
   it.each([
     [['Bayern', 'bavaria', ' BAV ', 'de-by', 'DE_BY', 'germany bavaria'], 'DE-BY'],
     [['Zurich', 'Zürich', 'zu\u0308rich', 'Zuerich'], 'CH-ZH'],
-    [['US', 'usa', 'U.S.A.', 'ＵＳＡ', 'united  states'], 'US'],
+    [['US', 'usa', 'U.S.A.', 'ＵＳＡ', 'united  states', 'America'], 'US'],
     [['osterreich', 'Österreich'], 'AT'],
     [["cote d'ivoire", 'ivory coast'], 'CI'],
     [['Turkey', 'TÜRKİYE'], 'TR'],
@@ -70,6 +70,18 @@ describe('searchRegions', () => {
 
   it.each(['UK', 'gb', 'britain', 'United Kingdom'])('%s gives the four nations', (query) => {
     expect(codes(searchRegions(query))).toEqual(UK);
+  });
+
+  it.each([
+    ['Texas', 'US'],
+    ['new york', 'US'],
+    ['sao paulo', 'BR'],
+  ])('finds the country of the state %s', (query, country) => {
+    expect(codes(searchRegions(query))).toEqual([country]);
+  });
+
+  it('ignores state names such as Indiana when a region matches', () => {
+    expect(codes(searchRegions('India'))).toEqual(['IN']);
   });
 
   it('finds every region by its shown name', () => {
