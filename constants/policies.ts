@@ -1,4 +1,4 @@
-import { HISTORY_DAYS, TRIAL_USES } from './limits';
+import { HISTORY_DAYS, ROTA_GRACE_DAYS, TRIAL_USES } from './limits';
 
 export interface Policy {
   title: string;
@@ -56,7 +56,7 @@ export const TERMS: Policy = {
     },
     {
       heading: 'Renewing and cancelling',
-      text: 'A plan renews until you cancel it in your store account. Deleting Sunfetch or making the one-time purchase does not cancel it. Your store handles payments and refunds under its own terms. When Premium ends, your Premium alarms are kept but stop ringing until you renew.',
+      text: `A plan renews until you cancel it in your store account. Deleting Sunfetch or making the one-time purchase does not cancel it. Your store handles payments and refunds under its own terms. When Premium ends, your Premium alarms are kept but stop ringing until you renew. A rota rings for ${ROTA_GRACE_DAYS} more days first.`,
     },
     {
       heading: 'No guarantee',

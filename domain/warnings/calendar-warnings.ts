@@ -2,7 +2,7 @@ import type { AlarmCheck } from '../access/alarm-checks';
 import { sortedBy } from '../lists';
 import { missedWarning } from './missed';
 import { motionWarning, phoneWarning } from './phone';
-import { lapseWarning, planEndingWarning } from './premium';
+import { getLapseWarning, planEndingWarning } from './premium';
 import { damageWarning, failedSaveWarning, unreadableWarning } from './storage';
 import { type Warning, WARNING_LEVELS, type WarningInput } from './warning';
 
@@ -14,7 +14,7 @@ export function calendarWarnings(input: WarningInput, checks: readonly AlarmChec
     failedSaveWarning(input),
     missedWarning(input),
     // An alarm that is sure to change must not hide behind a risk that the user has chosen to live with.
-    lapseWarning(input),
+    getLapseWarning(input),
     planEndingWarning(input),
     ...checks.map(phoneWarning),
     motionWarning(input),

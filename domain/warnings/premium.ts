@@ -8,11 +8,13 @@ import { type LapseChange, lapseChanges, type PlainAlarm } from '../premium/laps
 import { rotaGraceEnd } from '../resolution/rule-book';
 import { rulesOfKind } from '../resolution/rules-of-kind';
 import { lastGraceDate } from '../rota/grace';
+import { daysBetween } from '../time/dates';
 import { formatLongDate, formatMonthDay, formatShortDate, formatTime } from '../time/format';
 import type { Warning, WarningInput } from './warning';
 
 const DATES_LISTED = 14;
 const DATES_NAMED = 3;
+const STOPPED_ROTA_WARNING_DAYS = 14;
 
 /** It may resolve a year twice over, which is too much to repeat each minute. */
 const changesAfter = memoizeOne(
@@ -41,32 +43,43 @@ function listed(changes: LapseChange[], { today, locale }: WarningInput): Warnin
   return { dates, more: changes.length > DATES_LISTED };
 }
 
-/** The last date of grace, while a rota is ringing on it that would otherwise go on. */
-function rotaCutOff({ data, entitlement, zone, today }: WarningInput): LocalDate | null {
-  const last = rotaGraceEnd(entitlement, zone);
-  if (!last || last < today) return null;
-  const isCutShort = rulesOfKind(data.rules, 'rota').some(
-    (rota) => lastGraceDate(rota, last) === last && rota.endDate !== last,
-  );
-  return isCutShort ? last : null;
+/** The last date of the grace period, if it stops a rota that has not reached its own `endDate`. */
+function getRotaCutoffDate({ data, entitlement, zone, today }: WarningInput): LocalDate | null {
+  const graceEnd = rotaGraceEnd(entitlement, zone);
+  if (!graceEnd) return null;
+  const stopsRota = rulesOfKind(data.rules, 'rota').some((rota) => {
+    const hasLaterDates = rota.endDate === null || (rota.endDate > graceEnd && rota.endDate >= today);
+    return hasLaterDates && lastGraceDate(rota, graceEnd) === graceEnd;
+  });
+  return stopsRota ? graceEnd : null;
 }
 
-/** Says once that Premium has ended. After that it warns only of a rota, for as long as that still rings. */
-export function lapseWarning(input: WarningInput): Warning | null {
+function describeRotaCutoff(cutoffDate: LocalDate, today: LocalDate): string {
+  const date = formatMonthDay(cutoffDate, today);
+  return cutoffDate < today ? `Your rota stopped ringing after ${date}.` : `Your rota rings through ${date}.`;
+}
+
+/** Warns during the grace period, and for `STOPPED_ROTA_WARNING_DAYS` after it. */
+function getRotaWarning(cutoffDate: LocalDate, today: LocalDate): Warning | null {
+  if (daysBetween(cutoffDate, today) > STOPPED_ROTA_WARNING_DAYS) return null;
+  const hasStopped = cutoffDate < today;
+  return {
+    topic: 'rotaGrace',
+    level: hasStopped ? 'error' : 'warning',
+    title: `Your rota ${hasStopped ? 'stopped' : 'stops'} ringing after ${formatShortDate(cutoffDate, today)}`,
+    text: `Renew Premium to ${hasStopped ? 'get it back' : 'keep it'}, or set weekday rules for your shifts.`,
+    remedy: 'renew',
+  };
+}
+
+/** Reports the lapse until the user dismisses it. After that it reports only a rota that the lapse stops. */
+export function getLapseWarning(input: WarningInput): Warning | null {
+  const { today } = input;
   const { premium, lapsedAt } = input.entitlement;
   if (premium || !lapsedAt) return null;
-  const cutOff = rotaCutOff(input);
-
-  if (input.data.settings.lapseSeen === lapsedAt) {
-    if (!cutOff) return null;
-    return {
-      topic: 'rotaGrace',
-      level: 'warning',
-      title: `Your rota stops ringing after ${formatShortDate(cutOff, input.today)}`,
-      text: 'Renew Premium to keep it, or set weekday rules for your shifts.',
-      remedy: 'renew',
-    };
-  }
+  const cutoffDate = getRotaCutoffDate(input);
+  if (input.data.settings.lapseSeen === lapsedAt)
+    return cutoffDate ? getRotaWarning(cutoffDate, today) : null;
 
   const changes = changesAfter(input, Date.parse(lapsedAt));
   const [first] = changes;
@@ -77,7 +90,7 @@ export function lapseWarning(input: WarningInput): Warning | null {
     topic: 'lapsed',
     level: first ? 'warning' : 'info',
     title: 'Premium has ended',
-    text: cutOff ? `${text} Your rota rings through ${formatMonthDay(cutOff, input.today)}.` : text,
+    text: cutoffDate ? `${text} ${describeRotaCutoff(cutoffDate, today)}` : text,
     remedy: 'renew',
     dismissal: 'lapse',
     changes: listed(changes, input),

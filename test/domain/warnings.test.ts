@@ -125,7 +125,44 @@ describe('Premium', () => {
     await dismissLapse(phone);
     expect(warningsOn(phone)).toMatchObject([{ title: 'Your rota stops ringing after Mon, Mar 15' }]);
     expect(topicsOn(phone, { today: '2027-03-15' })).toEqual(['rotaGrace']);
-    expect(topicsOn(phone, { today: '2027-03-16' })).toEqual([]);
+  });
+
+  describe('after the grace period', () => {
+    async function installLapsedRota(fields = {}) {
+      const phone = await install({ owns: 'monthly', rules: [rotaRule('2027-03-01', 'DDOO', fields)] });
+      await phone.store.lapse();
+      return phone;
+    }
+
+    test('the lapse warning says that the rota has stopped', async () => {
+      const phone = await installLapsedRota();
+      expect(warningsOn(phone, { today: '2027-03-16' })[0].text).toContain(
+        'Your rota stopped ringing after Mar 15.',
+      );
+    });
+
+    test.each(['2027-03-16', '2027-03-29'])(
+      'a stopped rota is reported on %s despite a dismissal',
+      async (today) => {
+        const phone = await installLapsedRota();
+        await dismissLapse(phone);
+        expect(warningsOn(phone, { today })).toMatchObject([
+          { level: 'error', title: 'Your rota stopped ringing after Mon, Mar 15', remedy: 'renew' },
+        ]);
+      },
+    );
+
+    test('the warning expires after 14 days', async () => {
+      const phone = await installLapsedRota();
+      await dismissLapse(phone);
+      expect(warningsOn(phone, { today: '2027-03-30' })).toEqual([]);
+    });
+
+    test("the warning expires after the rota's own end date", async () => {
+      const phone = await installLapsedRota({ endDate: '2027-03-20' });
+      await dismissLapse(phone);
+      expect(warningsOn(phone, { today: '2027-03-21' })).toEqual([]);
+    });
   });
 
   test.each([{ endDate: '2027-03-15' }, { enabled: false }])('a rota with %j loses nothing', async (rest) => {
