@@ -86,6 +86,8 @@ const config: ExpoConfig = {
           minSdkVersion: 27,
           extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'],
         },
+        // An app built with the iOS 27 SDK crashes at launch unless it adopts the UIScene life cycle.
+        ios: { enableSceneSupport: true },
       },
     ],
     './plugins/with-alarm-sounds',

@@ -129,6 +129,14 @@ describe('iOS', () => {
     expect(info.RCTAsyncStorageExcludeFromBackup).toBe(false);
   });
 
+  test('adopts the UIScene life cycle that the iOS 27 SDK requires', () => {
+    const { UISceneConfigurations } = readPlist('Info.plist').UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+    ]);
+    expect(read('ios/Sunfetch/AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
+  });
+
   test('copies every sound into the bundle', () => {
     const { files } = IOSConfig.XcodeUtils.getPbxproj(project).pbxResourcesBuildPhaseObj();
     const sounds = files.map(({ comment }) => comment).filter((name) => name.includes('.wav'));
