@@ -16,11 +16,18 @@ export class WindowAudit {
   expected: Sound[] = [];
   /** Null for a sound that the phone holds. */
   private gaps = new Map<string, Cause | null>();
+  /** The first alarm without a slot when the app last ran without a fault. */
+  private firstUnscheduledId?: string;
 
   constructor(private readonly model: Model) {}
 
   whyNotHeld(sound: Sound): Cause | null {
     return this.gaps.get(nameOf(sound)) ?? null;
+  }
+
+  /** Ids begin with the local date and time, so they compare in ringing order. */
+  isBeyondWindow(id: string): boolean {
+    return this.firstUnscheduledId !== undefined && id >= this.firstUnscheduledId;
   }
 
   passTo(now: number) {
@@ -34,6 +41,7 @@ export class WindowAudit {
     const reminders = coming.flatMap((ring) => this.model.reminders(ring)).filter(({ at }) => at > seen.now);
     const held = new Set(seen.held.map(nameOf));
     const isHeld = (sound: Sound) => held.has(nameOf(sound));
+    if (seen.calm) this.firstUnscheduledId = firsts.find((sound) => !isHeld(sound))?.id;
     if (seen.calm && seen.exact) {
       this.checkNothingElse(coming, reminders, seen);
       checkOrderOfSlots(essentials, firsts, isHeld, seen);
