@@ -13,20 +13,22 @@ import type { Coverage, EngineState } from './engine-state';
 import type { PhoneSchedule } from './phone-schedule';
 
 /** The app can wake a moment before the phone delivers. What fell due this minute is left to arrive. */
-function arrivingIds({ data, now, zone, foreground }: EngineState): string[] {
-  const { rings, reminded } = data.alarms;
+function getArrivingIds({ data, now, zone, foreground }: EngineState): string[] {
+  const { rings, reminded, armed } = data.alarms;
   // On screen the app rings by itself.
   const alarms = rings
     .filter((ring) => !foreground && isSounding(ring, now))
     .flatMap((ring) => lastTrigger(ring, now))
-    .filter(({ at }) => now - at < MINUTE);
+    .filter(({ at }) => now - at < MINUTE)
+    // After travel east, Android still holds the trigger at the old zone's instant, where it would ring again.
+    .filter(({ id }) => !armed.some((trigger) => trigger.id === id && trigger.at > now));
   return [...alarms.map(({ id }) => id), ...(zone.timeAt(now) === REMINDER_TIME ? reminded : [])];
 }
 
 function protector(state: EngineState): (id: string) => boolean {
   const { unreadable, outlook } = state;
   const { rings } = state.data.alarms;
-  const arriving = arrivingIds(state);
+  const arriving = getArrivingIds(state);
   const hasFired = (ringId: string = ''): boolean =>
     outlook.finished.has(ringId) || rings.some(({ id }) => id === ringId);
 

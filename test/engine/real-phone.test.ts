@@ -157,7 +157,7 @@ describe.each(PLATFORMS)('on %s', (platform) => {
   );
 });
 
-test.each(['05:30:20', '05:35'])(
+test.each(['05:30', '05:30:20', '05:35'])(
   'a closed Android carried an hour east at %s shows the alarm at once, and drops its old trigger',
   async (time) => {
     const phone = await install({ platform: 'android', conditions: { timeChangeReceiver: true } });
