@@ -15,8 +15,8 @@ export interface ScheduleRequest {
   shouldYield(): boolean;
 }
 
-/** Listed does not mean armed, so a trigger this process did not create is replaced. */
-const NOT_OURS = '';
+/** For a trigger that this process did not create, or failed to replace. It matches no plan, so the trigger is replaced. */
+const UNKNOWN_SIGNATURE = '';
 
 /** The phone's pending notifications, changed only where they differ from the plan. */
 export class PhoneSchedule {
@@ -35,7 +35,12 @@ export class PhoneSchedule {
   async reread(): Promise<void> {
     const ids = await attempt(() => this.notifier.pendingIds(), null);
     this.known = ids !== null;
-    if (ids) this.pending = new Map(ids.map((id) => [id, this.pending.get(id) ?? NOT_OURS]));
+    if (ids) this.pending = new Map(ids.map((id) => [id, this.pending.get(id) ?? UNKNOWN_SIGNATURE]));
+  }
+
+  /** Whether `id` is pending with a time and content that may differ from the plan's. */
+  isOutdated(id: string): boolean {
+    return this.pending.get(id) === UNKNOWN_SIGNATURE;
   }
 
   /** The number of calls that failed, or null if it yielded before the end. */
@@ -47,9 +52,9 @@ export class PhoneSchedule {
     shouldYield,
   }: ScheduleRequest): Promise<number | null> {
     const { notifier, pending } = this;
-    const wanted = new Set(plan.map(({ id }) => id));
+    const plannedIds = new Set(plan.map(({ id }) => id));
     // An alarm's ids begin with its date and time, so the soonest go first.
-    const unwanted = [...pending.keys()].filter((id) => !wanted.has(id)).sort();
+    const obsoleteIds = [...pending.keys()].filter((id) => !plannedIds.has(id)).sort();
     let failures = 0;
 
     const cancel = async (id: string | undefined): Promise<void> => {
@@ -63,23 +68,29 @@ export class PhoneSchedule {
     for (const [rank, item] of plan.entries()) {
       const { id, at, serious, canSnooze, title, body } = item;
       const signature = `${at} ${serious} ${canSnooze} ${title} ${body} ${shared}`;
-      const held = pending.get(id);
-      if (held === signature || (held !== undefined && isProtected(id)) || at <= this.clock.now()) continue;
+      const pendingSignature = pending.get(id);
+      if (
+        pendingSignature === signature ||
+        (pendingSignature !== undefined && isProtected(id)) ||
+        at <= this.clock.now()
+      )
+        continue;
       if (shouldYield()) return null;
 
       // One out, then one in. Past its limit iOS drops notifications without a word, and an app that is
       // suspended half-way must not leave the phone empty.
-      await cancel(unwanted.shift());
+      await cancel(obsoleteIds.shift());
       // What could not be cancelled still takes a slot, so the least important make room.
-      const isFull = (): boolean => held === undefined && pending.size >= notifier.limit;
-      while (isFull() && (unwanted.length > 0 || last > rank))
-        await cancel(unwanted.shift() ?? plan[last--]?.id);
+      const isFull = (): boolean => pendingSignature === undefined && pending.size >= notifier.limit;
+      while (isFull() && (obsoleteIds.length > 0 || last > rank))
+        await cancel(obsoleteIds.shift() ?? plan[last--]?.id);
       if (isFull()) continue;
+      if (pendingSignature !== undefined) pending.set(id, UNKNOWN_SIGNATURE);
       if (await succeeds(() => notifier.schedule(item, sound))) pending.set(id, signature);
       else failures++;
     }
 
-    for (const id of unwanted) {
+    for (const id of obsoleteIds) {
       if (shouldYield()) return null;
       await cancel(id);
     }

@@ -79,6 +79,9 @@ export async function syncWindow(
         ({ id, kind }) =>
           canDeliver(access) && (kind === 'ring' || kind === 'reminder') && schedule.pending.has(id),
       )
-      .map(({ id, at, serious }) => ({ id, at, serious })),
+      // A failed replacement leaves the previous trigger with the phone, so its previous record still applies.
+      .flatMap(({ id, at, serious }) =>
+        schedule.isOutdated(id) ? log.armed.filter((trigger) => trigger.id === id) : { id, at, serious },
+      ),
   };
 }

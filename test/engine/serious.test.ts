@@ -1,4 +1,4 @@
-import { deleteRule } from '@/domain/edits/rules';
+import { deleteRule, saveRule } from '@/domain/edits/rules';
 import { changeSettings } from '@/domain/edits/settings';
 import { reportStuckPedometer, snoozeRing, stopRing } from '@/domain/rings/actions';
 
@@ -206,4 +206,15 @@ test('a closed iPhone is not charged for an alarm that it rang as regular with n
   await phone.advanceTo(march(2, '12:00'));
   await phone.open();
   expect([phone.history(), phone.uses()]).toMatchObject([[{ sounded: 'yes', mission: null }], []]);
+});
+
+test('a closed iPhone is not charged for a regular trigger that could not be replaced with a Serious one', async () => {
+  const phone = await install();
+  phone.faults.fail('notifier.schedule');
+  await phone.edit(saveRule(DAILY_SERIOUS));
+  await phone.kill();
+  await phone.advanceTo(march(2, '12:00'));
+  await phone.open();
+  expect(phone.delivered()[0]).toMatchObject({ kind: 'ring', serious: false });
+  expect(phone.uses()).toEqual([]);
 });
