@@ -76,6 +76,15 @@ test('a purchase opens the editor that required Premium', async () => {
   expect(screen).toHavePathname('/override/2027-03-02');
 });
 
+test('a choice in a Settings sheet is saved', async () => {
+  const phone = await renderApp({}, '/settings');
+
+  await pressButtons('Theme');
+  await pressControl('radio', 'Dark');
+
+  expect(phone.state().data.settings.theme).toBe('dark');
+});
+
 describe('editors', () => {
   test('a time picked on the dial is scheduled', async () => {
     const phone = await renderRuleDraft();
@@ -162,6 +171,18 @@ describe('back navigation', () => {
 
     expect(screen.getByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
   });
+
+  if (Platform.OS === 'android') {
+    test('closes an open sheet instead of its screen', async () => {
+      await renderApp({}, '/settings');
+      await pressButtons('Theme');
+
+      await navigateBack();
+
+      expect(screen.queryByRole('radio', { name: /^Dark/ })).toBeNull();
+      expect(screen).toHavePathname('/settings');
+    });
+  }
 
   test('does not leave Ringing', async () => {
     await renderRingingApp();
