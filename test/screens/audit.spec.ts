@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { TOUCH_TARGET } from '@/constants/scales';
-import { expect, expectAccessible, test, THEMES } from '@/test/browser/support';
+import { expect, expectAccessible, test } from '@/test/browser/support';
 
 import { CATALOGUE } from './catalogue';
-import { enterState, waitForStableLayout } from './screen-state';
+import { enterState, switchToDarkTheme } from './screen-state';
 import { VIEWPORTS } from './viewports';
 
 const CONTROL_SELECTOR =
@@ -50,10 +50,8 @@ for (const [name, state] of Object.entries(CATALOGUE)) {
 
     await expectNoHorizontalOverflow(page);
     await expectMinimumTargetSize(page);
-    for (const colorScheme of THEMES) {
-      await page.emulateMedia({ colorScheme });
-      await waitForStableLayout(page);
-      await test.step(`axe, ${colorScheme} theme`, () => expectAccessible(page));
-    }
+    await test.step('axe, light theme', () => expectAccessible(page));
+    await switchToDarkTheme(page);
+    await test.step('axe, dark theme', () => expectAccessible(page));
   });
 }

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { COLORS } from '@/constants/colors';
 import type { Setup } from '@/dev/phone/setup';
 import { expect, type Phone } from '@/test/browser/support';
 
@@ -23,6 +24,7 @@ interface Fixtures {
 }
 
 const STABLE_FRAME_COUNT = 3;
+const THEME_TIMEOUT_MS = 2000;
 
 /** Waits until no element moves and no finite animation runs. Requires reduced motion, which stops the loops. */
 export async function waitForStableLayout(page: Page) {
@@ -47,6 +49,26 @@ export async function waitForStableLayout(page: Page) {
       previousLayout = layout;
     }
   }, STABLE_FRAME_COUNT);
+}
+
+/** Converts "#RRGGBB" to the notation of computed styles. */
+function toRgbString(hexColor: string) {
+  const channels = [1, 3, 5].map((index) => parseInt(hexColor.slice(index, index + 2), 16));
+  return `rgb(${channels.join(', ')})`;
+}
+
+/** Changes the system theme from light to dark, and waits until the app has applied it. */
+export async function switchToDarkTheme(page: Page) {
+  // Chromium drops a media query's change event if a render reads the query first, hence the retry.
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: 'light' });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await expect(page.locator('body')).toHaveCSS('background-color', toRgbString(COLORS.dark.surface), {
+      timeout: THEME_TIMEOUT_MS,
+    });
+  }).toPass();
+  await waitForStableLayout(page);
 }
 
 export async function enterState(state: ScreenState, { page, phone, consoleErrors }: Fixtures) {

@@ -1,18 +1,20 @@
 import type { Page } from '@playwright/test';
 
+import type { Scheme } from '@/constants/colors';
 import { SPACE } from '@/constants/scales';
-import { test, THEMES } from '@/test/browser/support';
+import { test } from '@/test/browser/support';
 
 import { CATALOGUE } from './catalogue';
-import { enterState, waitForStableLayout } from './screen-state';
+import { enterState, switchToDarkTheme, waitForStableLayout } from './screen-state';
 import { VIEWPORTS } from './viewports';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 
+const README_SAFE_AREA = { top: 24, bottom: 16 };
 const README_STATES = [
   ['calendar-premium', 'light'],
   ['rules-premium', 'light'],
-  ['calendar-rota-24-hour', 'dark'],
+  ['calendar-rota-three-shifts', 'dark'],
   ['mission-050', 'dark'],
   ['premium-offers', 'light'],
 ] as const;
@@ -43,20 +45,26 @@ async function saveScreenshots(page: Page, basePath: string) {
   await page.screenshot({ path: `${basePath}.scrolled.png` });
 }
 
+async function captureViewports(page: Page, stateName: string, scheme: Scheme) {
+  for (const [viewportName, viewport] of Object.entries(VIEWPORTS)) {
+    await page.setViewportSize(viewport);
+    await saveScreenshots(page, `${OUTPUT_DIRECTORY}/${viewportName}-${scheme}/${stateName}`);
+  }
+}
+
 for (const [name, state] of Object.entries(CATALOGUE)) {
   test(name, async ({ page, phone, consoleErrors }) => {
     await enterState(state, { page, phone, consoleErrors });
-    for (const colorScheme of THEMES) {
-      await page.emulateMedia({ colorScheme });
-      for (const [viewportName, viewport] of Object.entries(VIEWPORTS)) {
-        await page.setViewportSize(viewport);
-        await saveScreenshots(page, `${OUTPUT_DIRECTORY}/${viewportName}-${colorScheme}/${name}`);
-      }
-    }
+    await captureViewports(page, name, 'light');
+    await switchToDarkTheme(page);
+    await captureViewports(page, name, 'dark');
   });
 }
 
 test('readme', async ({ page, phone, consoleErrors }) => {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: README_SAFE_AREA });
+
   const images: string[] = [];
   for (const [name, colorScheme] of README_STATES) {
     await page.emulateMedia({ colorScheme });

@@ -1,4 +1,4 @@
-import { weekdayRule } from '@/test/browser/support';
+import { rotaRule, weekdayRule } from '@/test/browser/support';
 
 import type { Catalogue } from '../screen-state';
 import { advanceMinutes, denyPermission, expirePremium, ringNextAlarm, type Step } from '../steps';
@@ -6,6 +6,20 @@ import { FREE_USER, NO_RULES, PREMIUM_USER, ROTA_USER, SERIOUS_RULE } from './se
 
 const BEFORE_ALARM = { ...FREE_USER, now: '2027-01-08T05:40:00-05:00' };
 const LOW_VOLUME = { ...FREE_USER, platform: 'android' as const, conditions: { alarmVolume: 0.1 } };
+const THREE_SHIFTS = {
+  ...ROTA_USER,
+  timeOff: [],
+  extras: [],
+  rules: [
+    rotaRule('2026-12-29', 'DDEEENNOODDDEENNOOODDEENNNOO', {
+      shifts: [
+        { code: 'D', name: 'Day', time: '05:00', serious: true },
+        { code: 'E', name: 'Evening', time: '12:30', serious: false },
+        { code: 'N', name: 'Night', time: '20:30', serious: false },
+      ],
+    }),
+  ],
+};
 const DENY_PERMISSIONS: Step[] = [denyPermission('exactAlarms'), denyPermission('notifications')];
 
 const runWhileClosed = (step: Step): Step[] => [(phone) => phone.kill(), step, (phone) => phone.open()];
@@ -15,6 +29,7 @@ export const CALENDAR_STATES: Catalogue = {
   'calendar-free': { setup: SERIOUS_RULE, expectedText: 'Rings as regular' },
   'calendar-premium': { setup: PREMIUM_USER, expectedText: 'Override' },
   'calendar-rota-24-hour': { setup: ROTA_USER, expectedText: 'Night' },
+  'calendar-rota-three-shifts': { setup: THREE_SHIFTS, expectedText: 'Evening' },
   'calendar-rota-12-hour': {
     setup: {
       ...PREMIUM_USER,
@@ -59,12 +74,15 @@ export const CALENDAR_STATES: Catalogue = {
     expectedText: 'The first alarm to change',
   },
   'calendar-plan-ending-sheet': {
-    setup: PREMIUM_USER,
+    setup: {
+      ...NO_RULES,
+      owns: 'monthly',
+      overrides: ['2027-02-09', '2027-02-12'].map((date) => ({ date, time: '05:00' })),
+    },
     steps: [
       (phone) => phone.store.cancelRenewal(),
       (phone) => phone.setClock('2027-02-05T12:00:00-05:00'),
       advanceMinutes(1),
-      '1 more warning',
       'See the dates',
     ],
     expectedText: 'instead of',
