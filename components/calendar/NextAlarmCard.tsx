@@ -18,13 +18,16 @@ const RESTING = {
 };
 
 /** It reads the engine by itself, so that its countdown never draws the month again. */
-export function NextAlarmCard(): ReactElement {
+export function NextAlarmCard(): ReactElement | null {
   const state = useEngineState((whole) => whole);
   const { countdown, ...choices } = comingUp(state);
-  const noRules = state.data.rules.length === 0;
+  const hasUnreadableData = state.unreadable.length > 0;
+  const noRules = state.data.rules.length === 0 && !hasUnreadableData;
   const footer = <NextAlarmActions {...choices} noRules={noRules} />;
 
   if (!countdown) {
+    // An unreadable collection may hold alarms, so neither empty-state message is known to be true.
+    if (hasUnreadableData) return null;
     const { title, text } = RESTING[noRules ? 'noRules' : 'allOff'];
     return (
       <PupCard pose="sleeping" footer={footer}>
