@@ -12,20 +12,26 @@ import { Screen } from '@/components/ui/Screen';
 import { dayTitle } from '@/domain/day/explain';
 import { isCalendarDate } from '@/domain/time/dates';
 import { useIsPremium, useOutlook, useToday } from '@/hooks/use-app-state';
+import { formatShortDate } from '@/domain/time/format';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
+import { useLargeText } from '@/hooks/use-large-text';
 
 export function DayScreen(): ReactElement {
   const { date } = useLocalSearchParams<{ date: string }>();
   const { schedule } = useOutlook();
   const today = useToday();
   const premium = useIsPremium();
+  const isNarrow = useIsNarrow();
+  const isLargeText = useLargeText();
   // The alarms are drawn first, so that opening never waits for the quota's forecast.
   const opened = useDeferredValue(true, false);
   if (!isCalendarDate(date)) return <MissingDate />;
 
   const day = schedule.day(date);
   const past = date < today;
+  const title = isNarrow || isLargeText ? formatShortDate(date, today) : dayTitle(date, today);
   return (
-    <Screen key={date} title={dayTitle(date, today)}>
+    <Screen key={date} title={title}>
       <HolidayCard day={day} past={past} />
       <AlarmsSection day={day} past={past} />
       {opened && (

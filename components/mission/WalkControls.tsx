@@ -85,7 +85,7 @@ function Countdown({ ring }: { ring: SeriousRing }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  progress: { gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingBottom: SPACE.xs },
+  progress: { gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
   // As tall as the button that takes its place, so that nothing jumps at a re-ring.
   countdown: {
     flexDirection: 'row',

@@ -32,6 +32,8 @@ export function PremiumFrame({ children, footer, closing, scrollRef }: PremiumFr
   const focused = useIsFocused();
   const { top } = useSafeAreaInsets();
   const { sceneHeight, roomy, fixedFooter } = useRoom();
+  // A Premium user has no purchase button by default to separate a fixed `closing` from the body text.
+  const isClosingFixed = roomy && !premium;
 
   return (
     <Screen
@@ -49,7 +51,7 @@ export function PremiumFrame({ children, footer, closing, scrollRef }: PremiumFr
         </View>
       }
       footer={
-        roomy ? (
+        isClosingFixed ? (
           <>
             {footer}
             {closing}
@@ -66,7 +68,7 @@ export function PremiumFrame({ children, footer, closing, scrollRef }: PremiumFr
       </Text>
       {children}
       {!fixedFooter && footer}
-      {!roomy && <View style={styles.closing}>{closing}</View>}
+      {!isClosingFixed && <View style={styles.closing}>{closing}</View>}
     </Screen>
   );
 }

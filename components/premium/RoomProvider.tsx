@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** Heights in points of normal-sized text. */
 const NEEDED = { allWords: 644, fullLayout: 736, fixedFooter: 440 };
-const SCENE_HEIGHT = { min: 96, max: 220 };
+const SCENE_HEIGHT = { min: 96, max: 440 };
 
 interface Room {
   /** What the words leave over. */

@@ -9,7 +9,7 @@ import { formatTime, timeParts } from '@/domain/time/format';
 import { makeStyles } from '@/hooks/theme-provider';
 import type { LocalTime } from '@/types/fields';
 
-const SIZE = { min: 150, roomy: 240, max: 420 };
+const SIZE = { min: 150, roomy: 240, max: 520 };
 
 /** The disc and its halos, as shares of the whole width. A cramped screen gives the disc more. */
 const HALOS = [

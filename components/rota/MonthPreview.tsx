@@ -26,4 +26,4 @@ export function MonthPreview({ preview, from }: { preview: Preview; from: LocalD
   );
 }
 
-const styles = StyleSheet.create({ weeks: { minHeight: 300 } });
+const styles = StyleSheet.create({ weeks: { minHeight: 348 } });

@@ -67,7 +67,7 @@ export function TimeOffEditor({ saved }: { saved?: TimeOff }): ReactElement {
         value={label}
         onChangeText={setLabel}
         error={getLabelError(label, 'name')}
-        placeholder="Like Summer leave"
+        placeholder="Summer leave, a long weekend"
         enterKeyHint="done"
       />
     </EditorScreen>

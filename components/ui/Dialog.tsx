@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { DividedScrollView } from '@/components/ui/DividedScrollView';
 import { Overlay, OverlayTitle, type OverlayProps } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/scales';
@@ -14,16 +15,16 @@ interface DialogProps extends OverlayProps {
 export function Dialog({ message, actions, children, ...overlay }: DialogProps): ReactElement {
   return (
     <Overlay {...overlay} placement="centre" panelStyle={styles.panel}>
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
+      <DividedScrollView
+        hasTopDivider={false}
+        hasBottomDivider
         alwaysBounceVertical={false}
         contentContainerStyle={styles.body}
       >
         <OverlayTitle>{overlay.title}</OverlayTitle>
         {message ? <Text tone="muted">{message}</Text> : null}
         {children}
-      </ScrollView>
+      </DividedScrollView>
       <View style={styles.actions}>{actions}</View>
     </Overlay>
   );

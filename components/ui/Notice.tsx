@@ -49,7 +49,7 @@ export function Notice({
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[look.ground] }]}>
-      <View style={styles.main}>
+      <View style={[styles.main, onDismiss && styles.dismissible]}>
         <Icon icon={icon ?? look.icon} tone={look.accent} />
         <View style={styles.body}>
           <View
@@ -94,8 +94,16 @@ const styles = StyleSheet.create({
     paddingTop: SPACE.md,
     paddingHorizontal: SPACE.inset,
   },
+  // The dismiss button's touch target already pads this side.
+  dismissible: { paddingRight: 0 },
   body: { flex: 1 },
   words: { gap: SPACE.xxs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xl, minHeight: SPACE.md },
-  action: { flexShrink: 1, justifyContent: 'center', minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET },
+  action: {
+    flexShrink: 1,
+    justifyContent: 'center',
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    paddingVertical: SPACE.sm,
+  },
 });

@@ -41,7 +41,7 @@ export function RowContent({
     <>
       {icon && <IconDisc icon={icon} tint={disabled ? 'neutral' : tint} />}
       <View style={styles.words}>
-        <View style={styles.titles}>
+        <View style={[styles.titles, Boolean(value) && !subtitle && styles.titleBesideValue]}>
           <Text weight="medium" tone={disabled ? 'muted' : undefined}>
             {title}
           </Text>
@@ -73,5 +73,6 @@ const styles = StyleSheet.create({
     rowGap: SPACE.xxs,
   },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  titleBesideValue: { flexBasis: 'auto' },
   value: { flexShrink: 1 },
 });

@@ -1,11 +1,12 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
+import { type ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Action } from '@/components/ui/action';
 import { AddButton } from '@/components/ui/AddButton';
 import { BottomBar } from '@/components/ui/BottomBar';
+import { DividedScrollView } from '@/components/ui/DividedScrollView';
 import { CONTENT_COLUMN } from '@/components/ui/layout';
 import { ScreenHeader, type ScreenHeaderProps } from '@/components/ui/ScreenHeader';
 import { ThemedStatusBar } from '@/components/ui/ThemedStatusBar';
@@ -58,11 +59,10 @@ export function Screen({
           {header}
         </View>
         {scroll ? (
-          // It takes the focus so that a page of plain text can be scrolled by keyboard.
-          <ScrollView
+          <DividedScrollView
             ref={scrollRef}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
+            hasTopDivider={!backdrop}
+            hasBottomDivider={Boolean(footer) && !flushFooter}
             style={styles.fill}
             contentContainerStyle={[
               styles.body,
@@ -72,7 +72,7 @@ export function Screen({
             ]}
           >
             {children}
-          </ScrollView>
+          </DividedScrollView>
         ) : (
           <View style={[styles.body, styles.fill, contentStyle]}>{children}</View>
         )}

@@ -1,8 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DividedScrollView } from '@/components/ui/DividedScrollView';
 import { IconButton } from '@/components/ui/IconButton';
 import { CONTENT_COLUMN } from '@/components/ui/layout';
 import { Overlay, OverlayTitle, type OverlayProps } from '@/components/ui/Overlay';
@@ -25,14 +26,14 @@ export function Sheet({ footer, children, ...overlay }: SheetProps): ReactElemen
         <OverlayTitle>{overlay.title}</OverlayTitle>
         <IconButton icon={X} label="Close" variant="tonal" onPress={overlay.onClose} />
       </View>
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
+      <DividedScrollView
+        hasTopDivider
+        hasBottomDivider={Boolean(footer)}
         alwaysBounceVertical={false}
         contentContainerStyle={styles.section}
       >
         {children}
-      </ScrollView>
+      </DividedScrollView>
       {footer ? <View style={[styles.section, styles.footer]}>{footer}</View> : null}
     </Overlay>
   );

@@ -2,7 +2,7 @@ import Slider from '@react-native-community/slider';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { clamp } from 'react-native-reanimated';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -11,6 +11,10 @@ import { Text } from '@/components/ui/Text';
 import { SPACE, TOUCH_TARGET } from '@/constants/scales';
 import { useTheme } from '@/hooks/theme-provider';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
+
+/** At a font scale of 1. If the label would be narrower, the buttons wrap onto a second line. */
+const MIN_LABEL_WIDTH = { withIcon: 120, withoutIcon: 80 };
 
 interface StepperProps extends Pick<RowContentProps, 'title' | 'icon' | 'tint'> {
   value: number;
@@ -32,9 +36,13 @@ export function Stepper({
   step = 1,
   format = String,
   slider = false,
+  icon,
   ...content
 }: StepperProps): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const visibleIcon = useIsNarrow() ? undefined : icon;
+  const minLabelWidth = fontScale * (visibleIcon ? MIN_LABEL_WIDTH.withIcon : MIN_LABEL_WIDTH.withoutIcon);
   const [dragged, setDragged] = useState<number | null>(null);
   const [spoken, setSpoken] = useState<string>();
   useAnnouncement(spoken);
@@ -44,8 +52,8 @@ export function Stepper({
     latest.current = value;
   });
 
-  function change(wanted: number): void {
-    const next = clamp(wanted, min, max);
+  function commitValue(requestedValue: number): void {
+    const next = clamp(requestedValue, min, max);
     latest.current = next;
     setDragged(null);
     setSpoken(format(next));
@@ -55,8 +63,8 @@ export function Stepper({
   return (
     <View role="group" aria-label={content.title}>
       <View style={styles.row}>
-        <View style={styles.label}>
-          <RowContent {...content} />
+        <View style={[styles.label, { flexBasis: minLabelWidth }]}>
+          <RowContent {...content} icon={visibleIcon} />
         </View>
         <View style={styles.controls}>
           <IconButton
@@ -64,7 +72,7 @@ export function Stepper({
             label={`Decrease ${content.title}`}
             variant="tonal"
             disabled={value <= min}
-            onPress={() => change(latest.current - step)}
+            onPress={() => commitValue(latest.current - step)}
           />
           <View accessible aria-live="polite" style={styles.value}>
             <Text weight="semibold" align="center">
@@ -76,7 +84,7 @@ export function Stepper({
             label={`Increase ${content.title}`}
             variant="tonal"
             disabled={value >= max}
-            onPress={() => change(latest.current + step)}
+            onPress={() => commitValue(latest.current + step)}
           />
         </View>
       </View>
@@ -91,7 +99,7 @@ export function Stepper({
             tapToSeek
             onSlidingStart={setDragged}
             onValueChange={(next) => setDragged((current) => (current === null ? null : next))}
-            onSlidingComplete={change}
+            onSlidingComplete={commitValue}
             minimumTrackTintColor={colors.primary}
             maximumTrackTintColor={colors.outlineVariant}
             thumbTintColor={colors.primary}
@@ -105,9 +113,9 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   row: { ...ROW, flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACE.xs },
-  label: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, flexGrow: 1, flexBasis: 150 },
+  label: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, flexGrow: 1 },
   controls: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, maxWidth: '100%' },
-  value: { minWidth: 60, flexShrink: 1 },
+  value: { minWidth: 64, flexShrink: 1 },
   track: { paddingHorizontal: SPACE.inset, paddingBottom: SPACE.xs },
   slider: { height: TOUCH_TARGET },
 });
