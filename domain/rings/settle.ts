@@ -36,6 +36,10 @@ function account(records: RingRecords, ring: SeriousRing, moment: Moment): RingR
   return putRing(ring.sounded === 'no' ? records : { ...records, uses }, ring);
 }
 
+function isAudible({ foreground, notificationsAllowed }: Moment): boolean {
+  return foreground || notificationsAllowed;
+}
+
 function startRing(records: RingRecords, fire: Fire, moment: Moment): RingRecords {
   const { ring, setAsSerious, canStartMission } = fire;
   const ringing: Ring = { ...ring, state: 'ringing' };
@@ -46,7 +50,9 @@ function startRing(records: RingRecords, fire: Fire, moment: Moment): RingRecord
     return putRing(records, asRegular(ring, 'noUses', ring.soundsAt));
   if (!canStartMission) return putRing(records, ringing);
 
-  const started = account(records, withNewMission(ringing, moment.settings), moment);
+  // A ring that starts late is charged here, because joining a running Mission ends it before `attend`.
+  const sounded = ring.sounded === 'no' && isAudible(moment) ? 'yes' : ring.sounded;
+  const started = account(records, withNewMission({ ...ringing, sounded }, moment.settings), moment);
   const [running, newcomer] = started.alarms.rings.filter(isSerious);
   if (!running || !newcomer) return started;
   const joined = ended(newcomer, 'joined', newcomer.soundsAt, moment.schedule.zone);
@@ -54,8 +60,7 @@ function startRing(records: RingRecords, fire: Fire, moment: Moment): RingRecord
 }
 
 function attend(records: RingRecords, ring: Ring, moment: Moment): RingRecords {
-  const heard =
-    !isWaiting(ring) && ring.sounded !== 'yes' && (moment.foreground || moment.notificationsAllowed);
+  const heard = !isWaiting(ring) && ring.sounded !== 'yes' && isAudible(moment);
   const current: Ring = heard ? { ...ring, sounded: 'yes' } : ring;
   if (!isSerious(current)) return heard ? putRing(records, current) : records;
   const missionOpen = current.state === 'missionActive' && moment.foreground;

@@ -142,6 +142,17 @@ describe.each(PLATFORMS)('Serious Alarm on %s', (platform) => {
     expect([phone.uses(), phone.deliveredAt('repeat')]).toMatchObject([[{ kind: 'premium' }], []]);
   });
 
+  test("one that starts late and joins the previous date's Mission is charged to its own date", async () => {
+    const phone = await installSerious({
+      ...withExtra('00:00'),
+      rules: [{ ...DAILY_SERIOUS, time: '23:55' }],
+    });
+    await phone.advanceTo(march(1, '23:55'));
+    await phone.setClock(march(2, '00:05'));
+    expect(phone.history()).toMatchObject([{ end: { outcome: 'joined' } }]);
+    expect(phone.uses()).toMatchObject([{ date: '2027-03-01' }, { date: '2027-03-02' }]);
+  });
+
   test('stopping a regular alarm leaves the Mission running', async () => {
     const phone = await walking(withExtra('06:31', true));
     await phone.advanceTo(march(2, '06:31'));
