@@ -14,7 +14,6 @@ import { isCalendarDate } from '@/domain/time/dates';
 import { useIsPremium, useOutlook, useToday } from '@/hooks/use-app-state';
 import { formatShortDate } from '@/domain/time/format';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
-import { useLargeText } from '@/hooks/use-large-text';
 
 export function DayScreen(): ReactElement {
   const { date } = useLocalSearchParams<{ date: string }>();
@@ -22,14 +21,13 @@ export function DayScreen(): ReactElement {
   const today = useToday();
   const premium = useIsPremium();
   const isNarrow = useIsNarrow();
-  const isLargeText = useLargeText();
   // The alarms are drawn first, so that opening never waits for the quota's forecast.
   const opened = useDeferredValue(true, false);
   if (!isCalendarDate(date)) return <MissingDate />;
 
   const day = schedule.day(date);
   const past = date < today;
-  const title = isNarrow || isLargeText ? formatShortDate(date, today) : dayTitle(date, today);
+  const title = isNarrow ? formatShortDate(date, today) : dayTitle(date, today);
   return (
     <Screen key={date} title={title}>
       <HolidayCard day={day} past={past} />
