@@ -10,6 +10,7 @@ import { encouragement, missionSummary } from '@/domain/waking/wording';
 import { useEngine, useEngineState } from '@/hooks/engine-provider';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import type { SeriousRing } from '@/types/ring';
+import { useLargeText } from '@/hooks/use-large-text';
 
 export function StepCount({ ring }: { ring: SeriousRing }): ReactElement {
   const { mission } = ring;
@@ -36,6 +37,7 @@ export function StepCount({ ring }: { ring: SeriousRing }): ReactElement {
 
 export function CompleteHeading({ ring }: { ring: SeriousRing }): ReactElement {
   const { haptics } = useEngine().device;
+  const isLargeText = useLargeText();
   const summary = missionSummary(ring);
   useAnnouncement(`Mission complete. ${summary}`);
   useEffect(() => {
@@ -43,13 +45,18 @@ export function CompleteHeading({ ring }: { ring: SeriousRing }): ReactElement {
   }, [haptics]);
 
   return (
-    <Animated.View role="alert" aria-live="assertive" style={[styles.complete, FADE_IN]}>
+    <Animated.View
+      role="alert"
+      aria-live="assertive"
+      style={[styles.complete, !isLargeText && styles.topPadding, FADE_IN]}
+    >
       <Text
         heading={1}
         variant="title"
         weight="semibold"
         tone="onPrimaryContainer"
         align="center"
+        maxFontSizeMultiplier={1.2}
         style={styles.title}
       >
         Mission complete
@@ -62,6 +69,7 @@ export function CompleteHeading({ ring }: { ring: SeriousRing }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  complete: { gap: SPACE.xs, paddingTop: SPACE.xl },
+  complete: { gap: SPACE.xs },
+  topPadding: { paddingTop: SPACE.xl },
   title: { fontSize: 34, lineHeight: 42 },
 });

@@ -22,7 +22,9 @@ export function PageControls({ page, count, main, busy, onBack, onSkip }: PageCo
     <View style={styles.controls}>
       <View style={styles.row}>
         <View style={styles.start}>
-          {page > 0 && <Button label="Back" variant="text" size="small" onPress={onBack} />}
+          {page > 0 && (
+            <Button label="Back" variant="text" size="small" onPress={onBack} style={styles.link} />
+          )}
         </View>
         <View accessible role="img" aria-label={`Page ${page + 1} of ${count}`} style={styles.dots}>
           {Array.from({ length: count }, (_, index) => (
@@ -30,7 +32,9 @@ export function PageControls({ page, count, main, busy, onBack, onSkip }: PageCo
           ))}
         </View>
         <View style={styles.end}>
-          {onSkip && <Button label="Not now" variant="text" size="small" onPress={onSkip} />}
+          {onSkip && (
+            <Button label="Not now" variant="text" size="small" onPress={onSkip} style={styles.link} />
+          )}
         </View>
       </View>
       <Button {...main} busy={busy} />
@@ -43,6 +47,7 @@ const useStyles = makeStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET },
   start: { flex: 1, alignItems: 'flex-start' },
   end: { flex: 1, alignItems: 'flex-end' },
+  link: { paddingHorizontal: SPACE.sm },
   dots: { flexDirection: 'row', gap: 6 },
   dot: { width: SPACE.sm, height: SPACE.sm, borderRadius: SPACE.xs, backgroundColor: colors.outlineVariant },
   current: { width: SPACE.xl, backgroundColor: colors.primary },

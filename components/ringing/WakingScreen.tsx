@@ -7,6 +7,7 @@ import type { Scheme } from '@/constants/colors';
 import { SPACE } from '@/constants/scales';
 import { ThemeProvider } from '@/hooks/theme-provider';
 import { useCloseRequest } from '@/hooks/use-close-request';
+import { useLargeText } from '@/hooks/use-large-text';
 
 const TALL_PHONE = 720;
 /** From the top edge of a tall phone to the heading. */
@@ -27,13 +28,17 @@ export function WakingScreen({
   children,
   ...screen
 }: WakingScreenProps): ReactElement {
-  const tall = useWindowDimensions().height >= TALL_PHONE;
+  const isLargeText = useLargeText();
+  const hasSpareHeight = useWindowDimensions().height >= TALL_PHONE && !isLargeText;
   const { top } = useSafeAreaInsets();
   useCloseRequest(() => {});
 
   return (
     <ThemeProvider mode={scheme}>
-      <Screen {...screen} contentStyle={{ paddingTop: Math.max(SPACE.lg, tall ? HEADROOM - top : 0) }}>
+      <Screen
+        {...screen}
+        contentStyle={{ paddingTop: Math.max(SPACE.lg, hasSpareHeight ? HEADROOM - top : 0) }}
+      >
         <View>{heading}</View>
         {children}
       </Screen>

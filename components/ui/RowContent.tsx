@@ -6,6 +6,7 @@ import { IconDisc } from '@/components/ui/IconDisc';
 import { Text } from '@/components/ui/Text';
 import type { Tint } from '@/components/ui/tints';
 import { RADIUS, SPACE } from '@/constants/scales';
+import { useLargeText } from '@/hooks/use-large-text';
 
 export const ROW: ViewStyle = {
   flexDirection: 'row',
@@ -37,11 +38,14 @@ export function RowContent({
   badge,
   disabled,
 }: RowContentProps & { disabled?: boolean }): ReactElement {
+  const isLargeText = useLargeText();
+  // At half the row's width, a large word would break and a long value would wrap beside a short title.
+  const usesIntrinsicWidth = isLargeText || (Boolean(value) && !subtitle);
   return (
     <>
       {icon && <IconDisc icon={icon} tint={disabled ? 'neutral' : tint} />}
       <View style={styles.words}>
-        <View style={[styles.titles, Boolean(value) && !subtitle && styles.titleBesideValue]}>
+        <View style={[styles.titles, usesIntrinsicWidth && styles.intrinsicWidth]}>
           <Text weight="medium" tone={disabled ? 'muted' : undefined}>
             {title}
           </Text>
@@ -73,6 +77,6 @@ const styles = StyleSheet.create({
     rowGap: SPACE.xxs,
   },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
-  titleBesideValue: { flexBasis: 'auto' },
+  intrinsicWidth: { flexBasis: 'auto' },
   value: { flexShrink: 1 },
 });
