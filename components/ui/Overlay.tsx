@@ -4,6 +4,7 @@ import { Pressable, type StyleProp, View, type ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { FocusedHeading } from '@/components/ui/FocusedHeading';
 import { FADE_IN, useRise } from '@/components/ui/motion';
 import { Portal } from '@/components/ui/OverlayHost';
@@ -65,6 +66,7 @@ export function Overlay({
             <Shown value={focused}>{children}</Shown>
           </Animated.View>
         </View>
+        <DoubleTapGuard />
       </ThemeProvider>
     </Portal>
   );
