@@ -18,7 +18,9 @@ export const PATTERN_GROUPS: { title: string; patterns: CommonPattern[] }[] = [
     title: 'One shift',
     patterns: [
       { name: '4 on, 4 off', pattern: 'DDDDOOOO' },
+      { name: '4 nights on, 4 off', pattern: 'NNNNOOOO' },
       { name: '2-2-3 (Pitman)', pattern: 'DDOODDDOODDOOO' },
+      { name: '2-2-3, nights only', pattern: 'NNOONNNOONNOOO' },
       { name: '9/80, every other Friday off', pattern: 'DDDDDOODDDDOOO', fromMonday: true },
     ],
   },

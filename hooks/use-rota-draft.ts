@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import { type Edit, together } from '@/domain/edits/edit';
-import { saveRotaEndingPrevious, saveRule } from '@/domain/edits/rules';
+import { deleteRule, saveRotaEndingPrevious, saveRule } from '@/domain/edits/rules';
 import { rulesOfKind } from '@/domain/resolution/rules-of-kind';
 import { blankRota, type DraftChange, draftOf, type RotaDraft, typingError } from '@/domain/rota/draft';
 import { canHandOver, carrySwaps, rotaOf } from '@/domain/rota/save';
@@ -22,7 +22,8 @@ interface RotaEditing extends DraftProps {
   save: Edit;
   /** The rota that is under way when this one starts. */
   previous: RotaRule | undefined;
-  saveEndingPrevious: Edit;
+  /** Also ends `previous` on the day before `startDate`, or deletes a rota that has the same `startDate`. */
+  saveReplacingPrevious: Edit;
 }
 
 export function useRotaDraft(saved: RotaRule | undefined): RotaEditing {
@@ -36,6 +37,7 @@ export function useRotaDraft(saved: RotaRule | undefined): RotaEditing {
     const others = rulesOfKind(rules, 'rota').filter((other) => other.id !== draft.id);
     const rota = rotaOf(draft);
     const swaps = carrySwaps(initial, draft);
+    const sameStartRota = others.find((other) => other.startDate === rota.startDate);
     return {
       draft,
       change: (how) => setDraft(typeof how === 'function' ? how : (before) => ({ ...before, ...how })),
@@ -43,7 +45,9 @@ export function useRotaDraft(saved: RotaRule | undefined): RotaEditing {
       dirty: typingError(draft) !== null || JSON.stringify(rota) !== JSON.stringify(rotaOf(initial)),
       save: together(swaps, saveRule(rota)),
       previous: others.find((other) => canHandOver(other, rota)),
-      saveEndingPrevious: together(swaps, saveRotaEndingPrevious(rota)),
+      saveReplacingPrevious: sameStartRota
+        ? together(swaps, deleteRule(sameStartRota.id), saveRule(rota))
+        : together(swaps, saveRotaEndingPrevious(rota)),
     };
   }, [draft, initial, rules]);
 }

@@ -4,7 +4,6 @@ import { type ReactElement, useState } from 'react';
 import { EditorScreen } from '@/components/editor/EditorScreen';
 import { LapsedScreen } from '@/components/editor/LapsedScreen';
 import { createRuleRemoval } from '@/components/editor/removals';
-import { ruleEditorLink } from '@/components/navigation/links';
 import { CycleFields, type Way } from '@/components/rota/CycleFields';
 import { DateFields } from '@/components/rota/DateFields';
 import { FirstStep } from '@/components/rota/FirstStep';
@@ -29,8 +28,8 @@ import type { RotaRule } from '@/types/rule';
 export function RotaEditor({ saved }: { saved?: RotaRule }): ReactElement {
   const today = useToday();
   const premium = useIsPremium();
-  const { draft, change, rota, dirty, save, previous, saveEndingPrevious } = useRotaDraft(saved);
-  const preview = usePreview(saveEndingPrevious);
+  const { draft, change, rota, dirty, save, previous, saveReplacingPrevious } = useRotaDraft(saved);
+  const preview = usePreview(saveReplacingPrevious);
   const [way, setWay] = useState<Way | null>(saved ? 'ready' : null);
   const [askingDay, setAskingDay] = useState(false);
 
@@ -42,17 +41,17 @@ export function RotaEditor({ saved }: { saved?: RotaRule }): ReactElement {
     setAskingDay(true);
   }
 
-  function wayOut(refusal: Refusal, saveInstead: (edit: Edit) => void): Action | undefined {
+  function getOverlapAction(refusal: Refusal, saveInstead: (edit: Edit) => void): Action | undefined {
     if (refusal.reason !== 'clash' || refusal.rule.kind !== 'rota') return undefined;
     const other = refusal.rule;
     if (other.startDate === rota.startDate) {
-      return { label: 'Open the other rota', onPress: () => router.push(ruleEditorLink(other)) };
+      return { label: 'Replace the old rota', onPress: () => saveInstead(saveReplacingPrevious) };
     }
     const isOlder = other.startDate < rota.startDate;
     const endDate = addDays((isOlder ? rota : other).startDate, -1);
     const last = formatMonthDay(endDate, today);
     return isOlder
-      ? { label: `End the old rota on ${last}`, onPress: () => saveInstead(saveEndingPrevious) }
+      ? { label: `End the old rota on ${last}`, onPress: () => saveInstead(saveReplacingPrevious) }
       : { label: `End this rota on ${last}`, onPress: () => change({ endDate }) };
   }
 
@@ -74,7 +73,7 @@ export function RotaEditor({ saved }: { saved?: RotaRule }): ReactElement {
       dirty={dirty}
       inputError={typingError(draft) ?? anchorError(draft)}
       remove={remove}
-      refusalAction={wayOut}
+      refusalAction={getOverlapAction}
     >
       {!draft.enabled && (
         <Notice

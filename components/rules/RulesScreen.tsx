@@ -30,15 +30,21 @@ export function RulesScreen(): ReactElement {
   const used = ENTRY_KINDS.filter((kind) => current.some((entry) => entry.kind === kind));
   const unused = OTHER_KINDS.filter((kind) => !used.includes(kind));
   const lapsedKind = !premium && used.find(needsPremium);
+  // The strip shows only weekday rules, so it would read OFF on every day of a working rota.
+  const hasRotaWithoutWeekdays = premium && used.includes('rota') && !used.includes('weekday');
 
   return (
     <Screen title="Rules" add={{ label: 'Add rule', onPress: () => add('weekday') }}>
-      <WeekStrip />
-      <Footnote>
-        {onRota
-          ? 'Your rota outranks these times.'
-          : `Tap a day to ${used.length > 0 ? 'change it. Higher rules win.' : 'set its alarm, or start below.'}`}
-      </Footnote>
+      {!hasRotaWithoutWeekdays && (
+        <>
+          <WeekStrip />
+          <Footnote>
+            {onRota
+              ? 'Your rota outranks these times.'
+              : `Tap a day to ${used.length > 0 ? 'change it. Higher rules win.' : 'set its alarm, or start below.'}`}
+          </Footnote>
+        </>
+      )}
       {lapsedKind && (
         <Notice
           kind="warning"

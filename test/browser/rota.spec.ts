@@ -185,6 +185,37 @@ test('a new rota offers to end the old one the day before', async ({ page, phone
   await expectNextRings(phone, ['03-02T05:30-05:00', '03-03T17:30-05:00', '03-05T05:30-05:00']);
 });
 
+test('a new rota offers to replace one that has the same start date', async ({ page, phone }) => {
+  await phone.install({ ...PREMIUM, rules: [rotaRule('2027-03-01', 'DDNNOOOO')] });
+  await anotherRota(page, '24/48');
+  await radio(page, 'Day 1,').click();
+  await expect(previewDay(page, 'Thursday 4 March, 24-hour shift')).toBeAttached();
+  await save(page);
+  await button(page, 'Replace the old rota').click();
+
+  await leaveRules(page);
+  await expectMarchFrom(page, 1, '5:30 OFF OFF 5:30 OFF');
+});
+
+test('a double tap on a pattern does not answer or dismiss the cycle day question', async ({
+  page,
+  phone,
+}) => {
+  await phone.install(PREMIUM);
+  await openFromRules(page, /^Shift rota/);
+  await button(page, '2-2-3, nights only').dblclick({ delay: 20 });
+  await expect(page.getByRole('dialog', { name: 'Which day is today?' })).toBeVisible();
+  await radio(page, 'Day 5,').click();
+  await expect(button(page, 'Today is day 5 of 14')).toBeVisible();
+});
+
+test('Rules hides the week strip when there is a rota and no weekday rule', async ({ page, phone }) => {
+  await phone.install({ ...PREMIUM, rules: [rotaRule('2027-03-01', 'DDNNOOOO')] });
+  await button(page, /^Rules$/).click();
+  await expect(button(page, SAVED_ROTA)).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Your week' })).toHaveCount(0);
+});
+
 test('a rota that runs into a later one offers to end before it', async ({ page, phone }) => {
   await phone.install({ ...PREMIUM, rules: [rotaRule('2027-03-06', 'NNNNOOOO')] });
   await anotherRota(page, '24/48');

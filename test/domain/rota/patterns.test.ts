@@ -11,7 +11,7 @@ const COMMON = PATTERN_GROUPS.flatMap((group) => group.patterns);
 const TIMES: Record<string, string> = { D: '05:30', E: '12:30', N: '17:00', W: '05:30' };
 const THREE_YEARS = Array.from({ length: 1097 }, (_, days) => Temporal.PlainDate.from(TODAY).add({ days }));
 
-test('the fifteen published patterns are on offer, each under its own name', () => {
+test('the 15 published patterns and 2 night variants are offered, each with a unique name', () => {
   expect(COMMON.map(({ pattern }) => pattern).sort()).toEqual([
     'DDDDDOODDDDOOO',
     'DDDDDOOEEEEEOO',
@@ -25,11 +25,13 @@ test('the fifteen published patterns are on offer, each under its own name', () 
     'DDOODDDOODDOOO',
     'DDOODDDOODDOOONNOONNNOONNOOO',
     'NNNNOOODDDONNNOOODDDDOOOOOOO',
+    'NNNNOOOO',
+    'NNOONNNOONNOOO',
     'WOO',
     'WOWOWOOOO',
     'WWOOOO',
   ]);
-  expect(new Set(COMMON.map(({ name }) => name)).size).toBe(15);
+  expect(new Set(COMMON.map(({ name }) => name)).size).toBe(17);
 });
 
 describe.each(['America/New_York', 'Europe/London', 'Australia/Lord_Howe'])(
