@@ -1,11 +1,13 @@
+import TreePalm from 'lucide-react-native/icons/tree-palm';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Paw } from '@/components/art/Paw';
 import { ShiftMark } from '@/components/month/ShiftMark';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/scales';
-import { rareMarksIn } from '@/domain/calendar/day-summary';
+import { getLegendMarks } from '@/domain/calendar/day-summary';
 import { shiftColorName } from '@/domain/rota/shift-color';
 import { makeStyles } from '@/hooks/theme-provider';
 import { useIsPremium, useOutlook } from '@/hooks/use-app-state';
@@ -15,7 +17,7 @@ import type { LocalMonth } from '@/types/fields';
 export function Legend({ month }: { month: LocalMonth }): ReactElement {
   const styles = useStyles();
   const premium = useIsPremium();
-  const { hollowPaw, shifts } = rareMarksIn(useOutlook(), month);
+  const { hollowPaw, timeOff, shifts } = getLegendMarks(useOutlook(), month);
 
   return (
     <View aria-hidden testID="legend" style={styles.legend}>
@@ -24,6 +26,11 @@ export function Legend({ month }: { month: LocalMonth }): ReactElement {
           <ShiftMark code={shift.code} color={shiftColorName(shift)} />
         </Entry>
       ))}
+      {timeOff && (
+        <Entry label="Time off">
+          <Icon icon={TreePalm} size={13} tone="muted" />
+        </Entry>
+      )}
       <View style={styles.group}>
         <Entry label="Serious">
           <Paw size={13} />

@@ -1,3 +1,4 @@
+import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
@@ -49,6 +50,7 @@ export const DayCell = memo(function DayCell(props: DayCellProps): ReactElement 
         {shiftCode && shiftColor && (
           <ShiftMark code={shiftCode} color={shiftColor} quiet={props.when === 'past'} />
         )}
+        {props.decidedBy === 'timeOff' && <TreePalm aria-hidden size={13} color={look.day} />}
         {paw && <Paw size={13} color={look.paw} hollow={paw === 'hollow'} />}
         {extras > 0 && (
           <Text allowFontScaling={false} style={[styles.extras, { color: look.extras }]}>{`+${extras}`}</Text>

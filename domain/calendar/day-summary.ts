@@ -81,10 +81,14 @@ export function summarizeDay(
 }
 
 /** The marks that the legend explains only in a month that has them. */
-export function rareMarksIn(outlook: Outlook, month: LocalMonth): { hollowPaw: boolean; shifts: Shift[] } {
+export function getLegendMarks(
+  outlook: Outlook,
+  month: LocalMonth,
+): { hollowPaw: boolean; timeOff: boolean; shifts: Shift[] } {
   const days = datesIn(month).map(outlook.schedule.day);
   return {
     hollowPaw: days.some((day) => pawOn(outlook, day) === 'hollow'),
+    timeOff: days.some((day) => day.winner?.source.kind === 'timeOff'),
     shifts: [...new Set(days.flatMap((day) => shiftFrom(day.winner?.source) ?? []))],
   };
 }

@@ -2,6 +2,7 @@ import {
   alert,
   back,
   button,
+  cell,
   dialogButton,
   expect,
   expectAccessible,
@@ -24,6 +25,19 @@ const AWAY = {
   ...PREMIUM,
   timeOff: [{ id: 'ski', startDate: '2027-02-27', endDate: '2027-03-03', label: 'Ski trip' }],
 };
+
+test('only the days of time off have its icon', async ({ page, phone }) => {
+  await phone.install(AWAY);
+  await expect(cell(page, '2027-03-03').locator('svg')).toBeVisible();
+  await expect(cell(page, '2027-03-06').locator('svg')).toHaveCount(0);
+});
+
+test('the legend explains time off only in a month that has it', async ({ page, phone }) => {
+  await phone.install(AWAY);
+  await expect(page.getByTestId('legend')).toContainText('Time off');
+  await button(page, 'Next month').click();
+  await expect(page.getByTestId('legend')).not.toContainText('Time off');
+});
 
 test('two taps pick the days, and the editor says what rings before saving', async ({ page, phone }) => {
   await phone.install({

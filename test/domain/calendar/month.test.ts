@@ -1,4 +1,4 @@
-import { rareMarksIn, summarizeDay } from '@/domain/calendar/day-summary';
+import { getLegendMarks, summarizeDay } from '@/domain/calendar/day-summary';
 import { LAST_PAGE, monthOnPage, pageOf, weeksOf } from '@/domain/calendar/month-layout';
 import { swipeTurn } from '@/domain/calendar/swipe-turn';
 import { shiftColorName } from '@/domain/rota/shift-color';
@@ -70,8 +70,8 @@ describe('a cell', () => {
     const setup = { premium: false, rules: [{ ...WORK, serious: true }], seriousDates };
     const paws = ['06', '07', '09'].map((day) => summaryOf(`2027-01-${day}`, setup).paw);
     expect(paws).toEqual(['solid', 'hollow', null]);
-    expect(rareMarksIn(outlookFor(setup), '2027-01').hollowPaw).toBe(true);
-    expect(rareMarksIn(outlookFor({ ...setup, premium: true }), '2027-01').hollowPaw).toBe(false);
+    expect(getLegendMarks(outlookFor(setup), '2027-01').hollowPaw).toBe(true);
+    expect(getLegendMarks(outlookFor({ ...setup, premium: true }), '2027-01').hollowPaw).toBe(false);
   });
 
   test('names its shift, unless time off outranks it', () => {
@@ -84,7 +84,7 @@ describe('a cell', () => {
       label: 'Saturday 2 January, Night shift, alarm 5:30 PM',
     });
     expect(summaryOf('2027-01-05', setup).label).toBe('Tuesday 5 January, alarm off, time off');
-    expect(rareMarksIn(outlookFor(setup), '2027-01').shifts.map(({ name }) => name)).toEqual([
+    expect(getLegendMarks(outlookFor(setup), '2027-01').shifts.map(({ name }) => name)).toEqual([
       'Day',
       'Night',
     ]);
