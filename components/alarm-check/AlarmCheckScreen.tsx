@@ -1,5 +1,5 @@
 import Power from 'lucide-react-native/icons/power';
-import VolumeOff from 'lucide-react-native/icons/volume-off';
+import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
 
 import { CheckList } from '@/components/alarm-check/CheckList';
@@ -20,9 +20,10 @@ const PLATFORM_LIMITS = {
     subtitle: 'Nothing rings between a reboot and the first unlock, so avoid overnight updates.',
   },
   ios: {
-    icon: VolumeOff,
-    title: 'Only critical alerts pass the mute switch',
-    subtitle: 'Without them, a muted iPhone is silent while Sunfetch is closed.',
+    icon: Volume2,
+    title: 'Keep the volume up',
+    subtitle:
+      'With Sunfetch open, alarms use the media volume. Closed, they use the ringer volume unless critical alerts are on.',
   },
 };
 

@@ -18,7 +18,7 @@ import {
 } from './support';
 
 const LIMITS = {
-  ios: 'a muted iPhone is silent while Sunfetch is closed',
+  ios: 'they use the ringer volume unless critical alerts are on',
   android: 'Nothing rings between a reboot and the first unlock',
 };
 
