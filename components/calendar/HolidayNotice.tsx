@@ -4,14 +4,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { NoticeLine } from '@/components/calendar/NoticeLine';
-import { PARTLY_COVERED } from '@/components/region/region-choices';
 import { SPACE } from '@/constants/scales';
-import { joinWithAnd } from '@/domain/lists';
 import { useEngineState } from '@/hooks/engine-provider';
 import { useLocale } from '@/hooks/use-app-state';
-import { findRegion, needsSubdivision, subdivisionsOf } from '@/services/regions';
+import { findRegion, needsSubdivision } from '@/services/regions';
 
 const EFFECT = 'Holidays ring like any other day.';
+
+/** These countries have tables for only some subdivisions, so the country itself can be the right choice. */
+const PARTIAL_COVERAGE_NOTES: Record<string, string> = {
+  CA: 'Tap to see if your province is listed.',
+  CH: 'Tap to see if your canton is listed.',
+};
 
 /** `isSaved` is false when `region` is only the device's region setting. */
 function getNoticeText(
@@ -20,10 +24,8 @@ function getNoticeText(
   year: number,
 ): { title: string; detail: string } {
   const title = `No holiday dates for ${findRegion(region) ? year : 'your region'}`;
-  if (region !== null && isSaved && PARTLY_COVERED.includes(region)) {
-    const subdivisionNames = joinWithAnd(subdivisionsOf(region).map(({ shortName }) => shortName));
-    return { title, detail: `Sunfetch has them for ${subdivisionNames}. ${EFFECT}` };
-  }
+  const coverageNote = region !== null && isSaved ? PARTIAL_COVERAGE_NOTES[region] : undefined;
+  if (coverageNote) return { title, detail: `${EFFECT} ${coverageNote}` };
   return {
     title: region === null || needsSubdivision(region) ? 'Choose your holiday region' : title,
     detail: EFFECT,

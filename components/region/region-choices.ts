@@ -1,8 +1,5 @@
 import { findRegion, offeredRegions, type Region, regionName, subdivisionsOf } from '@/services/regions';
 
-/** Countries with tables for only some of their parts, so that the country itself can be the right choice. */
-export const PARTLY_COVERED = ['CA', 'CH'];
-
 /** A country with no table of its own is still a choice, so that nobody has to take another place's holidays. */
 function choicesIn(country: string): Region[] {
   const parts = subdivisionsOf(country);

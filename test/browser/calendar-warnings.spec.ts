@@ -175,6 +175,16 @@ test.describe('holidays', () => {
     await expect(button(page, 'Choose your holiday region')).toBeVisible();
   });
 
+  for (const [region, subdivisionType] of [
+    ['CA', 'province'],
+    ['CH', 'canton'],
+  ]) {
+    test(`in ${region}, the notice suggests looking for a ${subdivisionType}`, async ({ page, phone }) => {
+      await phone.install({ ...DAILY, settings: { region } });
+      await expect(button(page, `Tap to see if your ${subdivisionType} is listed.`)).toBeVisible();
+    });
+  }
+
   for (const [region, title] of [
     ['AQ', 'No holiday dates for your region'],
     ['CA', 'No holiday dates for your region'],
