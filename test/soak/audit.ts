@@ -20,6 +20,17 @@ export interface Step {
   effect?(seen: Seen): void;
 }
 
+/** The ring under way for `alarmId`, or the one that an answer to an overlapping alarm stopped as the app opened. */
+function findAppRing(screen: EngineState | undefined, alarmId: string) {
+  if (!screen) return undefined;
+  const { data, foreground, now } = screen;
+  const underWay = data.alarms.rings.find(
+    ({ id, mission }) => id === alarmId || mission?.joined.includes(alarmId),
+  );
+  if (underWay || !foreground) return underWay;
+  return data.history.find(({ id, end }) => id === alarmId && end?.outcome === 'stopped' && end.at === now);
+}
+
 /** Holds each step against the model, and throws at the first difference that the phone does not explain. */
 export class Audit {
   readonly window: WindowAudit;
@@ -129,9 +140,7 @@ export class Audit {
   ): boolean {
     const { rings, facts } = this.model;
     const notification = delivered.find(({ id }) => id === alarm.id);
-    const inApp = screens
-      .at(-1)
-      ?.data.alarms.rings.find(({ id, mission }) => id === alarm.id || mission?.joined.includes(alarm.id));
+    const inApp = findAppRing(screens.at(-1), alarm.id);
     const startsLate = inApp?.soundsAt === now && now > alarm.at;
     // Believed to have rung already, it carries on with its follow-ups.
     const resumed = allowed && !startsLate && this.doubts.ids.has(alarm.id);

@@ -41,7 +41,8 @@ export class Doubts {
     this.add(this.unwatched.filter(({ at }) => at + MISSION_LENGTH > seen.now).map(({ id }) => id));
     const believedUnderWay = this.lastScreen!.data.alarms.rings.map(({ id }) => id);
     this.add(believedUnderWay.filter((id) => !this.underWay.includes(id)));
-    this.add([...this.rings.spent].filter((id) => id > `reminder|${dateAt(seen.now, seen.zone)}`));
+    // Today's reminder is included, because travel west can bring yesterday evening back.
+    this.add([...this.rings.spent].filter((id) => id >= `reminder|${dateAt(seen.now, seen.zone)}`));
   }
 
   afterStep(seen: Seen) {
