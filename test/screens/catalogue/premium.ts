@@ -1,7 +1,7 @@
 import type { PurchaseOutcome } from '@/dev/store/stand-in-store';
 
 import type { Catalogue } from '../screen-state';
-import { expirePremium, openDate, type Step } from '../steps';
+import { expirePremium, openDate, pressControl, type Step } from '../steps';
 import { FREE_USER, PREMIUM_USER, TOMORROW } from './setups';
 
 const OPEN_PREMIUM = ['Settings', 'Premium'];
@@ -70,6 +70,26 @@ export const PREMIUM_STATES: Catalogue = {
     expectedText: 'Nothing to restore',
   },
   'premium-subscribed': { setup: PREMIUM_USER, steps: OPEN_PREMIUM, expectedText: 'Renews on Feb 7' },
+  'premium-purchased': {
+    setup: FREE_USER,
+    steps: attemptPurchase('purchased'),
+    expectedText: 'Welcome to Premium',
+  },
+  'premium-restored': {
+    setup: PREMIUM_USER,
+    steps: [...OPEN_PREMIUM, 'Restore purchases'],
+    expectedText: 'Premium is restored',
+  },
+  'premium-change-plan': {
+    setup: PREMIUM_USER,
+    steps: [...OPEN_PREMIUM, pressControl('radio', 'Annual')],
+    expectedText: '$11.99 a year',
+  },
+  'premium-not-renewing': {
+    setup: PREMIUM_USER,
+    steps: [...OPEN_PREMIUM, (phone) => phone.store.cancelRenewal()],
+    expectedText: 'Ends on Feb 7',
+  },
   'premium-lifetime': {
     setup: { ...FREE_USER, owns: 'lifetime' },
     steps: OPEN_PREMIUM,

@@ -27,6 +27,16 @@ export const RULES_STATES: Catalogue = {
   'rules-every-kind': { setup: EVERY_KIND, steps: ['Rules'], expectedText: 'Ski trip' },
   'rules-lapsed': { setup: EVERY_KIND, steps: ['Rules', expirePremium], expectedText: 'Inactive' },
   'rules-past-dates': { setup: EVERY_KIND, steps: ['Rules', 'Past dates'], expectedText: 'Delete all' },
+  'rules-empty-list': {
+    setup: EVERY_KIND,
+    steps: ['Rules', 'Past dates', 'Delete all', 'Delete'],
+    expectedText: 'All clear',
+  },
+  'rules-override-date-sheet': {
+    setup: ROTA_USER,
+    steps: ['Rules', 'Date override'],
+    expectedText: 'Override which date?',
+  },
 
   'rule-new': { setup: NO_RULES, steps: OPEN_NEW_RULE, expectedText: 'New rule' },
   'rule-serious-24-hour': {
@@ -45,6 +55,11 @@ export const RULES_STATES: Catalogue = {
     setup: FREE_USER,
     steps: [...OPEN_SAVED_RULE, 'Type the time', fillField('Time', '25:00'), 'Save'],
     expectedText: 'There is no hour 25',
+  },
+  'rule-save-error': {
+    setup: NO_RULES,
+    steps: [...OPEN_NEW_RULE, (phone) => phone.faults.fail('storage.set'), 'Save'],
+    expectedText: "That wasn't saved",
   },
   'rule-snooze-sheet': {
     setup: FREE_USER,
@@ -83,6 +98,11 @@ export const RULES_STATES: Catalogue = {
     setup: ROTA_USER,
     steps: [...OPEN_SAVED_ROTA, 'Night shift, alarm'],
     expectedText: 'Letter',
+  },
+  'rota-patterns-sheet': {
+    setup: ROTA_USER,
+    steps: [...OPEN_SAVED_ROTA, '2 days, 2 nights'],
+    expectedText: 'Common patterns',
   },
   'rota-date-sheet': {
     setup: ROTA_USER,

@@ -81,6 +81,11 @@ export const SETTINGS_STATES: Catalogue = {
     steps: [loadPath('/day/2027-02-30')],
     expectedText: "That date isn't on the calendar",
   },
+  'error-missing-record': {
+    setup: FREE_USER,
+    steps: [loadPath('/rule/deleted')],
+    expectedText: "That rule isn't here",
+  },
   'error-crash': {
     setup: FREE_USER,
     steps: CAUSE_RENDER_ERROR,

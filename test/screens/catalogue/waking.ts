@@ -56,6 +56,11 @@ export const WAKING_STATES: Catalogue = {
     steps: [denyPermission('motion'), ringNextAlarm],
     expectedText: 'No Serious use was charged',
   },
+  'mission-no-pedometer': {
+    setup: SERIOUS_RULE,
+    steps: [(phone) => phone.setPedometer('absent'), ringNextAlarm],
+    expectedText: 'The step counter is unavailable',
+  },
 
   'alarm-check-ready': {
     setup: FREE_USER,
