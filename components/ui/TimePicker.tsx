@@ -9,9 +9,9 @@ import { TextField } from '@/components/ui/TextField';
 import { TimeDial } from '@/components/ui/TimeDial';
 import { TimeReadout, type TimeUnit } from '@/components/ui/TimeReadout';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/scales';
+import { parsePickerTime } from '@/domain/rules/picker-time';
 import { minutesOf, timeOf } from '@/domain/time/dates';
 import { formatTime } from '@/domain/time/format';
-import { parseTime } from '@/domain/time/parse-time';
 import { makeStyles } from '@/hooks/theme-provider';
 import type { LocalTime } from '@/types/fields';
 
@@ -47,7 +47,7 @@ export function TimePicker({
   const [typing, setTyping] = useState<{ text: string | null; before: LocalTime } | null>(null);
   const [lastValue, setLastValue] = useState(value);
 
-  const typed = typing && typing.text !== null ? parseTime(typing.text) : null;
+  const typed = typing && typing.text !== null ? parsePickerTime(typing.text, typing.before, hour12) : null;
   const error = typed && 'error' in typed && !off ? typed.error : null;
   const hour = Math.floor(minutesOf(value) / 60);
   const minute = minutesOf(value) % 60;
@@ -73,9 +73,10 @@ export function TimePicker({
     if (time !== value) onChange(time);
   }
 
-  function type(text: string): void {
-    setTyping({ text, before: typing?.before ?? value });
-    const result = parseTime(text);
+  function changeText(text: string): void {
+    const before = typing?.before ?? value;
+    setTyping({ text, before });
+    const result = parsePickerTime(text, before, hour12);
     if ('time' in result) onChange(result.time);
   }
 
@@ -114,7 +115,7 @@ export function TimePicker({
             <TextField
               label="Time"
               value={typing.text ?? ''}
-              onChangeText={type}
+              onChangeText={changeText}
               error={error}
               hint={hour12 ? 'Like 630 or 6:30 pm' : 'Like 630 or 18:30'}
               autoFocus

@@ -49,6 +49,15 @@ test.describe('a weekday rule', () => {
     await expectMarch(page, { 7: '9:00', 8: '9:00', 9: '6:30' });
   });
 
+  test('keeps PM for a time typed after PM is selected', async ({ page, phone }) => {
+    await openRules(page, phone, { hour12: true });
+    await exactButton(page, 'Add rule').click();
+    await exactly(page, 'radio', 'PM').click();
+    await typeTime(page, '930');
+    await saveToRules(page);
+    expect(await storedRows(phone, 'rules')).toMatchObject([{ time: '21:30' }]);
+  });
+
   test('needs a day and a real time', async ({ page, phone }) => {
     await openRules(page, phone, { rules: [weekdayRule([1], '06:30')] });
     await exactButton(page, /^Weekday rule/).click();
