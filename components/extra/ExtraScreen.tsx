@@ -4,22 +4,25 @@ import { type ReactElement, useState } from 'react';
 import { ExtraEditor } from '@/components/extra/ExtraEditor';
 import { MissingDate } from '@/components/navigation/MissingDate';
 import { MissingScreen } from '@/components/navigation/MissingScreen';
-import { newExtra } from '@/domain/day/extra-draft';
+import { createExtra } from '@/domain/day/extra-draft';
 import { isCalendarDate } from '@/domain/time/dates';
 import { useEngine } from '@/hooks/engine-provider';
 
 export function ExtraScreen(): ReactElement {
   const { id, date } = useLocalSearchParams<{ id: string; date?: string }>();
   const { store, device } = useEngine();
+  const isNew = id === 'new';
   // Read once, so that the editor stays up while its alarm is being deleted.
   const [extra] = useState(() => {
-    const { data, today } = store.getState();
-    return id === 'new'
-      ? newExtra(device.newId(), date ?? today)
-      : data.extras.find((each) => each.id === id);
+    const { data, outlook, now, today } = store.getState();
+    if (!isNew) return data.extras.find((each) => each.id === id);
+    const extraDate = date ?? today;
+    return isCalendarDate(extraDate)
+      ? createExtra(device.newId(), extraDate, outlook.schedule, now)
+      : undefined;
   });
 
-  if (!extra) return <MissingScreen title="That extra alarm is gone" text="It may have been deleted." />;
-  if (id === 'new' && !isCalendarDate(extra.date ?? '')) return <MissingDate />;
-  return <ExtraEditor initial={extra} isNew={id === 'new'} />;
+  if (extra) return <ExtraEditor initial={extra} isNew={isNew} />;
+  if (isNew) return <MissingDate />;
+  return <MissingScreen title="That extra alarm is gone" text="It may have been deleted." />;
 }

@@ -124,7 +124,7 @@ test('leaving an editor asks only once something has changed', async ({ page, ph
     await button(page, action).click();
     await button(page, 'Close').click();
     await button(page, action).click();
-    await typeTime(page, '7');
+    await typeTime(page, '8');
     await button(page, 'Close').click();
     await dialogButton(page, 'Discard').click();
     await expect(cards(page)).toHaveText('6:30From your Mon–Fri rule');
@@ -197,9 +197,9 @@ test('a label over 60 characters is refused with its length, and is kept to be s
 test('an extra at a time already over today says that it would not ring', async ({ page, phone }) => {
   await phone.install(PREMIUM);
   await page.goto('/extra/new');
-  await expect(page.getByText('That time is already over')).toBeVisible();
-  await typeTime(page, '13:00');
   await expect(page.getByText('Rings: Mon, Mar 1')).toBeVisible();
+  await typeTime(page, '11:00');
+  await expect(page.getByText('That time is already over')).toBeVisible();
 });
 
 for (const [collection, link] of [

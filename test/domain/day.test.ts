@@ -1,5 +1,6 @@
 import { dayEntries, lapsedEntries } from '@/domain/day/entries';
 import { alarmNotes, workedHolidayNote } from '@/domain/day/explain';
+import { createExtra } from '@/domain/day/extra-draft';
 import { overrideDraft } from '@/domain/day/override-draft';
 import { fallbackNote, ringStory } from '@/domain/day/ring-story';
 import { getLabelError } from '@/domain/edits/label-error';
@@ -149,4 +150,20 @@ test.each([
   ['2028-01-02', 'on Sat, Jan 1, 2028'],
 ])('the reminder for %s comes %s', (date, when) => {
   expect(reminderNote(date, '2027-03-01', true)).toBe(`We'll remind you to rest at 9:00 PM ${when}.`);
+});
+
+describe("a new extra alarm's default time", () => {
+  const getDefaultTime = (now: string) => createExtra('nap', DATE, schedule, Date.parse(now)).time;
+
+  test("skips the time of the date's other alarm", () => {
+    expect(getDefaultTime(march(1, '12:00'))).toBe('07:00');
+  });
+
+  test('is after the current time', () => {
+    expect(getDefaultTime(march(12, '13:10'))).toBe('13:30');
+  });
+
+  test("is the date's last minute when no half hour is left", () => {
+    expect(getDefaultTime(march(12, '23:40'))).toBe('23:59');
+  });
 });
