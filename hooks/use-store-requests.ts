@@ -77,6 +77,9 @@ export function useStoreRequests(purchases: Purchases): StoreRequests {
     const before = store.getState().entitlement;
     const outcome = await call(purchases, request);
     const after = store.getState().entitlement;
+    // The store is reachable again, so an offers error such as "You're offline" is stale.
+    if (outcome !== 'offline')
+      void client.refetchQueries({ type: 'active', predicate: ({ state }) => state.status === 'error' });
     const message = outcomeMessage(request, outcome, before, after);
     if (message) toastIfClosed(() => message);
     if (outcome !== 'pending' || !isProduct(request)) return { message, after };

@@ -184,6 +184,16 @@ test.describe('the offers', () => {
     await expect(page.getByRole('radio')).toHaveCount(3);
   });
 
+  test('reload once Restore reaches the store again', async ({ page, phone }) => {
+    await phone.install(DAILY);
+    await phone.store.setOnline(false);
+    await openPremium(page);
+    await expect(screen(page)).toContainText("You're offline");
+    await phone.store.setOnline(true);
+    await exactButton(page, 'Restore purchases').click();
+    await expect(page.getByRole('radio')).toHaveCount(3);
+  });
+
   test('stay in sight with the button and its terms at every size', async ({ page, phone }) => {
     await tryOverride(page, phone);
     for (const [width, height] of [
