@@ -29,5 +29,7 @@ export function getKindHint({ id, kind, time, weeks }: SimpleRule, rules: readon
     rule.id === id ? [] : rule.weekdays,
   );
   if (reservedWeekdays.length === 0) return null;
-  return `Your other rules hold ${reservedWeekdays.length === 7 ? 'every day' : describeWeekdays(reservedWeekdays)}.`;
+  return reservedWeekdays.length === 7
+    ? 'Your other rules cover every day. To change one day, tap it at the top of Rules.'
+    : `Your other rules cover ${describeWeekdays(reservedWeekdays)}.`;
 }

@@ -7,7 +7,7 @@ import { countOf } from '../time/format';
 
 const MILESTONES = [
   { from: 0.9, words: 'Almost there!' },
-  { from: 0.75, words: 'Three quarters. Nearly dawn' },
+  { from: 0.75, words: 'Three quarters. Nearly morning' },
   { from: 0.5, words: 'Halfway there. Keep going' },
   { from: 0.25, words: 'A quarter done. Good start' },
 ];

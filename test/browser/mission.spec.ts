@@ -138,7 +138,7 @@ test('progress is announced at milestones, not at every step', async ({ page, ph
     'Help the pup fetch the sun',
     'A quarter done. Good start',
     'Halfway there. Keep going',
-    'Three quarters. Nearly dawn',
+    'Three quarters. Nearly morning',
     'Almost there!',
   ]);
 });
