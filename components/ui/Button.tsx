@@ -24,7 +24,7 @@ const LABEL_TYPE = { small: 'label', regular: 'button', large: 'subhead' } as co
 
 interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
-  /** Lighter words after the label, as in "Snooze 5 min · 3 left". */
+  /** Lighter words after the label, as in "Snooze 5 min · 3 left". Screen readers get them as the hint. */
   detail?: string;
   variant?: Variant;
   /** `large` is for waking screens. */
@@ -54,6 +54,7 @@ export function Button({
   return (
     <Touchable
       aria-busy={busy}
+      {...(detail && { 'aria-label': label, accessibilityHint: detail })}
       {...props}
       onPress={() => {
         if (!busy) onPress();

@@ -14,14 +14,28 @@ interface RowProps extends RowContentProps {
   /** By default a pressable row has one, unless a badge or a control takes its place. */
   chevron?: boolean;
   disabled?: boolean;
+  /** When set, the accessible name is `title` alone, and this replaces the rest of the row's text. */
+  accessibilityHint?: string;
   testID?: string;
 }
 
-export function Row({ onPress, trailing, chevron, testID, ...content }: RowProps): ReactElement {
+export function Row({
+  onPress,
+  trailing,
+  chevron,
+  accessibilityHint,
+  testID,
+  ...content
+}: RowProps): ReactElement {
   return (
     <View testID={testID} style={styles.row}>
       {onPress ? (
-        <Touchable onPress={onPress} disabled={content.disabled} style={styles.main}>
+        <Touchable
+          {...(accessibilityHint && { 'aria-label': content.title, accessibilityHint })}
+          onPress={onPress}
+          disabled={content.disabled}
+          style={styles.main}
+        >
           <RowContent {...content} />
           {(chevron ?? !(trailing || content.badge)) && <Icon icon={ChevronRight} tone="muted" />}
         </Touchable>
