@@ -22,7 +22,7 @@ export function useSave(): (edit: Edit, options?: SaveOptions) => Promise<EditRe
       const before = engine.store.getState();
       const result = await engine.edit(edit);
       if (result.ok && confirm)
-        toast.show(`${confirm}. ${saveConfirmation(before, engine.store.getState())}`);
+        toast.showConfirmation(`${confirm}. ${saveConfirmation(before, engine.store.getState())}`);
       if (!result.ok && !quietRefusal) toast.show(result.message);
       return result;
     },

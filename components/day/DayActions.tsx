@@ -15,9 +15,12 @@ import type { ResolvedDay } from '@/domain/resolution/resolve-day';
 import { useIsPremium } from '@/hooks/use-app-state';
 import { usePremiumGate } from '@/hooks/use-premium-gate';
 
+const PREMIUM_HINT = 'Needs Premium';
+
 export function DayActions({ day: { date, winner } }: { day: ResolvedDay }): ReactElement {
   const gate = usePremiumGate();
-  const lock = !useIsPremium() && <PremiumBadge />;
+  const premium = useIsPremium();
+  const lock = !premium && <PremiumBadge />;
   const [reverting, setReverting] = useState(false);
 
   return (
@@ -28,8 +31,9 @@ export function DayActions({ day: { date, winner } }: { day: ResolvedDay }): Rea
           icon={CalendarClock}
           title="Override this day"
           subtitle="Another time, or OFF"
+          accessibilityHint={premium ? 'Sets another time, or OFF' : PREMIUM_HINT}
           badge={lock}
-          onPress={() => gate('override', () => router.push(overrideLink(date)))}
+          onPress={() => gate('override', () => router.navigate(overrideLink(date)))}
         />
         {winner?.source.kind === 'override' && (
           <Row icon={Undo} title="Return to the rule" chevron={false} onPress={() => setReverting(true)} />
@@ -40,9 +44,10 @@ export function DayActions({ day: { date, winner } }: { day: ResolvedDay }): Rea
           icon={Plus}
           title="Add extra alarm"
           subtitle="A nap or a second shift"
+          accessibilityHint={premium ? 'For a nap or a second shift' : PREMIUM_HINT}
           badge={lock}
           onPress={() =>
-            gate('extra', () => router.push({ pathname: '/extra/[id]', params: { id: 'new', date } }))
+            gate('extra', () => router.navigate({ pathname: '/extra/[id]', params: { id: 'new', date } }))
           }
         />
       </Group>

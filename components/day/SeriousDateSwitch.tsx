@@ -55,11 +55,14 @@ export function SeriousDateSwitch({ day }: { day: ResolvedDay }): ReactElement {
           onClose={answer()}
           actions={
             <>
-              <Button label="Edit the rule" onPress={answer(() => router.push(sourceEditorLink(source)))} />
+              <Button
+                label="Edit the rule"
+                onPress={answer(() => router.navigate(sourceEditorLink(source)))}
+              />
               <Button
                 label="This date only"
                 variant="tonal"
-                onPress={answer(() => gate('override', () => router.push(overrideLink(day.date, 'off'))))}
+                onPress={answer(() => gate('override', () => router.navigate(overrideLink(day.date, 'off'))))}
               />
               <Button label="Cancel" variant="neutral" onPress={answer()} />
             </>

@@ -51,7 +51,7 @@ export function TimeCard({
   const bar = shift ? colorsOf(shift).color : colors[source ? KINDS[source.kind].bar : 'outline'];
 
   return (
-    <Card testID="time-card" bar={bar} onPress={link ? () => router.push(link) : undefined} {...card}>
+    <Card testID="time-card" bar={bar} onPress={link ? () => router.navigate(link) : undefined} {...card}>
       <View style={styles.top}>
         <View style={styles.headline}>
           {time && !small ? (

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS } from '@/constants/colors';
 import type { Waking } from '@/domain/waking/stage';
 import { useTheme } from '@/hooks/theme-provider';
+import { useToast } from '@/hooks/toast-provider';
 import { useJustChanged } from '@/hooks/use-just-changed';
 import { useWakingKey } from '@/hooks/use-waking';
 
@@ -29,12 +30,23 @@ function approach(required: RequiredRoute, stack: string[]): void {
   else router.dismissTo(`/${shown}`);
 }
 
+/** A "Saved" toast over a newly pushed editor would read as that editor's result, and cover its errors. */
+function useDismissConfirmationOnPush(routeCount: number): void {
+  const toast = useToast();
+  const previousRouteCount = useRef(routeCount);
+  useEffect(() => {
+    if (routeCount > previousRouteCount.current) toast.dismissConfirmation();
+    previousRouteCount.current = routeCount;
+  }, [routeCount, toast]);
+}
+
 /** Brings the required route back on top however it was left, and lets nothing else be used meanwhile. */
 export function RouteKeeper({ required, routes, children }: RouteKeeperProps): ReactElement {
   const { colors } = useTheme();
   const astray = required !== undefined && routes.at(-1)?.name !== required;
   const buttonsMoved = useJustChanged(useWakingKey(), STRAY_TAP_MS);
   const { surface } = required === 'onboarding' ? colors : COLORS.dark;
+  useDismissConfirmationOnPush(routes.length);
 
   useEffect(() => {
     if (!astray) return;

@@ -33,7 +33,7 @@ export const NextDates = memo(function NextDates({ reach }: { reach: Reach }): R
         <Notice
           kind="warning"
           text={`Your older ${ruleName(older.rival)} rule wins on ${describeSample(older, today)}.`}
-          action={{ label: 'Open that rule', onPress: () => router.push(ruleEditorLink(older.rival)) }}
+          action={{ label: 'Open that rule', onPress: () => router.navigate(ruleEditorLink(older.rival)) }}
         />
       )}
       {newer && (

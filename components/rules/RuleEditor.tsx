@@ -32,7 +32,7 @@ function titleOf(subject: RuleSubject): string {
 function openClash(refusal: Refusal): Action | undefined {
   if (refusal.reason !== 'clash' || refusal.rule.kind !== 'weekday') return undefined;
   const { rule } = refusal;
-  return { label: `Open the ${ruleName(rule)} rule`, onPress: () => router.push(ruleEditorLink(rule)) };
+  return { label: `Open the ${ruleName(rule)} rule`, onPress: () => router.navigate(ruleEditorLink(rule)) };
 }
 
 export function RuleEditor({ subject }: { subject: RuleSubject }): ReactElement {

@@ -85,7 +85,7 @@ function NoUsesNotice({
       text={affected ? `This date rings as a regular alarm. ${sentence}` : sentence}
       action={
         link
-          ? { label: byRule ? 'Change the rule' : 'Change that date', onPress: () => router.push(link) }
+          ? { label: byRule ? 'Change the rule' : 'Change that date', onPress: () => router.navigate(link) }
           : undefined
       }
       secondaryAction={{ label: 'See Premium', onPress: () => gate('serious') }}

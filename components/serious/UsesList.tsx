@@ -39,7 +39,7 @@ export function UsesList({ shown, onLeave }: UsesListProps): ReactElement {
 
   function open(date: LocalDate): void {
     onLeave();
-    if (date !== shown) router.push(dayLink(date));
+    if (date !== shown) router.navigate(dayLink(date));
   }
 
   function list(days: SeriousDay[], whenEmpty: string): ReactElement {

@@ -7,6 +7,27 @@ import { CONTENT_COLUMN } from '@/components/ui/layout';
 import { SPACE } from '@/constants/scales';
 import { useToast } from '@/hooks/toast-provider';
 
+/** Android's default double-tap timeout. */
+const DOUBLE_TAP_TIMEOUT_MS = 300;
+
+/**
+ * False until `DOUBLE_TAP_TIMEOUT_MS` after the screen gains focus. Every screen has its main action in the same
+ * position, so the second tap of a double tap on "Add rule" would otherwise press Save.
+ */
+function useAcceptsTouches(): boolean {
+  const [acceptsTouches, setAcceptsTouches] = useState(false);
+  useFocusEffect(
+    useCallback(() => {
+      const timer = setTimeout(() => setAcceptsTouches(true), DOUBLE_TAP_TIMEOUT_MS);
+      return () => {
+        clearTimeout(timer);
+        setAcceptsTouches(false);
+      };
+    }, []),
+  );
+  return acceptsTouches;
+}
+
 interface BottomBarProps {
   children?: ReactNode;
   /** Leaves out the margins, for a banner. */
@@ -18,6 +39,7 @@ export function BottomBar({ children, flush = false }: BottomBarProps): ReactEle
   const insets = useSafeAreaInsets();
   const { store } = useToast();
   const [height, setHeight] = useState(0);
+  const acceptsTouches = useAcceptsTouches();
   const padded = Boolean(children) && !flush;
 
   useFocusEffect(
@@ -41,6 +63,7 @@ export function BottomBar({ children, flush = false }: BottomBarProps): ReactEle
       ]}
     >
       {children}
+      {padded && !acceptsTouches && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

@@ -9,12 +9,17 @@ import {
   FREE,
   heading,
   MONDAY_NOON,
+  openDay,
+  openRules,
+  PREMIUM,
   ring,
   screen,
   SERIOUS,
   startMission,
   swipe,
+  tapInOneGo,
   test,
+  toast,
   tuesday,
 } from './support';
 
@@ -23,7 +28,7 @@ function doubleTap(target: Locator) {
   return target.evaluate(async (element: HTMLElement) => {
     const { x, y, width, height } = element.getBoundingClientRect();
     element.click();
-    while (element.isConnected) await new Promise(requestAnimationFrame);
+    while (element.checkVisibility()) await new Promise(requestAnimationFrame);
     document
       .elementFromPoint(x + width / 2, y + height / 2)
       ?.dispatchEvent(new MouseEvent('click', { bubbles: true }));
@@ -133,6 +138,34 @@ test('a double tap on Stop does not answer the next ring', async ({ page, phone 
   await phone.open();
   await expect(button(page, 'Start walking')).toBeVisible();
   expect((await phone.status()).playing).not.toBeNull();
+});
+
+test('a double tap on "Add rule" does not press Save', async ({ page, phone }) => {
+  await openRules(page, phone);
+  await doubleTap(button(page, 'Add rule'));
+  await phone.open();
+  await expect(page).toHaveURL('/rule/new');
+  expect(await phone.stored('rules')).toBeNull();
+});
+
+for (const name of [/^Override this day$/, /^Add extra alarm$/, /From your Mon–Fri rule/]) {
+  test(`a double tap on ${name} opens one editor`, async ({ page, phone }) => {
+    await phone.install(PREMIUM);
+    await openDay(page, '2027-03-12');
+    await tapInOneGo(button(page, name), 2);
+    await button(page, 'Close').click();
+    await expect(page).toHaveURL('/day/2027-03-12');
+  });
+}
+
+test('opening an editor dismisses the previous save confirmation', async ({ page, phone }) => {
+  await openRules(page, phone);
+  await button(page, 'Mon–Fri at 6:30').click();
+  await expect(toast(page)).toContainText('Added.');
+  await button(page, 'Add rule').click();
+  await expect(heading(page, 'New rule')).toBeVisible();
+  // The timeout is shorter than the toast's own duration.
+  await expect(toast(page)).toBeHidden({ timeout: 500 });
 });
 
 test('a first run opens on Onboarding whatever the link', async ({ page, phone }) => {
