@@ -11,7 +11,7 @@ import {
   weekdayAlone,
   weekdayHolder,
 } from '@/domain/rules/draft';
-import { useEngineState } from '@/hooks/engine-provider';
+import { useEngine, useEngineState } from '@/hooks/engine-provider';
 import { useBlankRule } from '@/hooks/use-blank-rule';
 import type { SimpleRule, Snooze } from '@/types/rule';
 
@@ -37,13 +37,17 @@ export interface RuleDraft {
 
 /** The Rule Editor's unsaved state. The alarm carries over from kind to kind, while each kind keeps its own days. */
 export function useRuleDraft(subject: RuleSubject): RuleDraft {
-  const rules = useEngineState((state) => state.data.rules);
+  const { store } = useEngine();
+  const holder = useEngineState(({ data }) =>
+    subject.mode === 'oneDay' ? weekdayHolder(data.rules, subject.weekday) : undefined,
+  );
   const workedHolidays = useEngineState((state) => state.data.workedHolidays);
   const blank = useBlankRule();
-  const [starts] = useState(() => newRules(blank, rules));
+  const [starts] = useState(() => newRules(blank, store.getState().data.rules));
   const [start, setStart] = useState(() => {
     if (subject.mode === 'new') return starts[subject.kind];
-    return subject.mode === 'existing' ? subject.rule : weekdayAlone(blank, rules, subject.weekday);
+    if (subject.mode === 'existing') return subject.rule;
+    return weekdayAlone(blank, store.getState().data.rules, subject.weekday);
   });
   const [days, setDays] = useState<Partial<Record<SimpleKind, DayChanges>>>({});
   const [alarm, setAlarm] = useState<AlarmChanges>({});
@@ -59,11 +63,10 @@ export function useRuleDraft(subject: RuleSubject): RuleDraft {
     if (subject.mode !== 'oneDay') return { rule, dirty, edit: together(saveRule(rule), ...holidayEdits) };
 
     // A day that was not changed stays in its rule.
-    const holder = weekdayHolder(rules, subject.weekday);
     return holder && ringAlike(rule, holder)
       ? { rule: { ...rule, id: holder.id }, dirty, edit: saveRule(holder) }
       : { rule, dirty, edit: saveWeekdayAlone(rule) };
-  }, [subject, start, days, alarm, ticks, rules, workedHolidays]);
+  }, [subject, start, days, alarm, ticks, holder, workedHolidays]);
 
   return {
     ...outcome,

@@ -29,8 +29,8 @@ function useReach(draft: RuleDraft): Reach | null {
   return useMemo(() => (preview.ok ? { outlook: preview.outlook, rule, now } : null), [preview, rule, now]);
 }
 
-/** What the rule does on its dates, and which dates those turn out to be. */
-export function AlarmFields({ draft, onTimeError }: AlarmFieldsProps): ReactElement {
+/** The fields that preview the draft. They follow all engine state, which must not re-render the dial. */
+function PreviewFields({ draft }: { draft: RuleDraft }): ReactElement {
   const { rule, changeAlarm } = draft;
   const { stepGoal } = useAppSettings();
   const premium = useIsPremium();
@@ -38,6 +38,28 @@ export function AlarmFields({ draft, onTimeError }: AlarmFieldsProps): ReactElem
     ({ data, today }) => trialsLeft(data.uses) + (monthlyCharge(data.uses, monthOf(today)) ? 0 : 1),
   );
   const reach = useReach(draft);
+
+  return (
+    <>
+      {reach?.rule.enabled && <NextDates reach={reach} />}
+      {rule.time !== null && (
+        <Group>
+          <SeriousSwitch
+            title="Serious Alarm"
+            subtitle={`Stops after ${stepGoal} steps${premium ? '' : ` · ${countOf(usesLeft, 'use')} left`}`}
+            value={rule.serious}
+            onChange={(serious) => changeAlarm({ serious })}
+          />
+          {reach?.rule.serious && <SeriousDates reach={reach} />}
+        </Group>
+      )}
+    </>
+  );
+}
+
+/** What the rule does on its dates, and which dates those turn out to be. */
+export function AlarmFields({ draft, onTimeError }: AlarmFieldsProps): ReactElement {
+  const { rule, changeAlarm } = draft;
 
   function setTime(time: LocalTime | null): void {
     // Whoever sets a time expects it to ring, also on a rule that was switched off.
@@ -47,22 +69,11 @@ export function AlarmFields({ draft, onTimeError }: AlarmFieldsProps): ReactElem
   return (
     <>
       <AlarmTimeField value={rule.time} onChange={setTime} onError={onTimeError} />
-      {reach?.rule.enabled && <NextDates reach={reach} />}
+      <PreviewFields draft={draft} />
       {rule.time !== null && (
-        <>
-          <Group>
-            <SeriousSwitch
-              title="Serious Alarm"
-              subtitle={`Stops after ${stepGoal} steps${premium ? '' : ` · ${countOf(usesLeft, 'use')} left`}`}
-              value={rule.serious}
-              onChange={(serious) => changeAlarm({ serious })}
-            />
-            {reach?.rule.serious && <SeriousDates reach={reach} />}
-          </Group>
-          <Group>
-            <SnoozeRow value={rule} onChange={changeAlarm} />
-          </Group>
-        </>
+        <Group>
+          <SnoozeRow value={rule} onChange={changeAlarm} />
+        </Group>
       )}
     </>
   );

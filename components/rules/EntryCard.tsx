@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow, useShallow } from 'zustand/shallow';
 
 import { DeleteButton } from '@/components/editor/DeleteButton';
 import { sourceEditorLink } from '@/components/navigation/links';
@@ -15,11 +16,11 @@ import { SPACE } from '@/constants/scales';
 import { ruleName } from '@/domain/describe';
 import { setRuleEnabled } from '@/domain/edits/rules';
 import { deleteEntries, type Entry, entryKey, entryStanding } from '@/domain/rules/list';
-import { summarize } from '@/domain/rules/summary';
+import { summarize, type Summary } from '@/domain/rules/summary';
 import { formatShortDate } from '@/domain/time/format';
 import { useEngineState } from '@/hooks/engine-provider';
 import { useTheme } from '@/hooks/theme-provider';
-import { useLocale, useOutlook, useToday } from '@/hooks/use-app-state';
+import { useLocale, useToday } from '@/hooks/use-app-state';
 import { useKindGate } from '@/hooks/use-kind-gate';
 import { useSave } from '@/hooks/use-save';
 import { regionName } from '@/services/regions';
@@ -38,24 +39,41 @@ function RuleSwitch({ rule }: { rule: Rule }): ReactElement {
   );
 }
 
-export const EntryCard = memo(function EntryCard({ entry }: { entry: Entry }): ReactElement {
+/** Every edit creates a new schedule, so the card subscribes to its own summary and not to the schedule. */
+function useSummary(entry: Entry): Summary {
+  return useEngineState(
+    useShallow(({ outlook, holidays, today, locale }) =>
+      summarize(entry, {
+        schedule: outlook.schedule,
+        holidays,
+        today,
+        hour12: locale.hour12,
+        regionName: locale.region && regionName(locale.region),
+      }),
+    ),
+  );
+}
+
+interface EntryCardProps {
+  entry: Entry;
+}
+
+/** `listEntries` wraps an unchanged record in a new `entry` object after every edit. */
+function arePropsEqual(previous: EntryCardProps, next: EntryCardProps): boolean {
+  return shallow(previous.entry, next.entry);
+}
+
+export const EntryCard = memo(function EntryCard({ entry }: EntryCardProps): ReactElement {
   const { colors } = useTheme();
-  const { schedule } = useOutlook();
-  const { hour12, firstWeekday, region } = useLocale();
+  const { firstWeekday } = useLocale();
   const today = useToday();
-  const holidays = useEngineState((state) => state.holidays);
+  const zone = useEngineState((state) => state.zone);
   const entitlement = useEngineState((state) => state.entitlement);
   const gate = useKindGate();
+  const { headline, detail, serious } = useSummary(entry);
 
   const { name, bar } = KINDS[entry.kind];
-  const { headline, detail, serious } = summarize(entry, {
-    schedule,
-    holidays,
-    today,
-    hour12,
-    regionName: region && regionName(region),
-  });
-  const standing = entryStanding(entry, entitlement, schedule.zone, today);
+  const standing = entryStanding(entry, entitlement, zone, today);
   const { state } = standing;
   const active = state === 'on' || state === 'grace';
   const editable = state === 'on' || state === 'off';
@@ -103,7 +121,7 @@ export const EntryCard = memo(function EntryCard({ entry }: { entry: Entry }): R
       {lock && <Badge label={lock} icon={Lock} tint={active ? 'tertiary' : 'neutral'} />}
     </Card>
   );
-});
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Paw } from '@/components/art/Paw';
@@ -56,7 +56,7 @@ function WeekDay({ weekday }: { weekday: number }): ReactElement {
 }
 
 /** What the weekday rules make of a week. Each day opens an editor for that day alone. */
-export function WeekStrip(): ReactElement {
+export const WeekStrip = memo(function WeekStrip(): ReactElement {
   const { firstWeekday } = useLocale();
   return (
     <View role="group" aria-label="Your week" style={ROW_OF_SEVEN}>
@@ -65,7 +65,7 @@ export function WeekStrip(): ReactElement {
       ))}
     </View>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   target: { flex: 1, paddingHorizontal: '0.45%', borderRadius: RADIUS.sm },

@@ -18,7 +18,7 @@ interface SummaryContext {
   hour12: boolean;
 }
 
-interface Summary {
+export interface Summary {
   /** The time, where it has just one. */
   headline: string;
   detail: string;
