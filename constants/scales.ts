@@ -8,6 +8,8 @@ export const TOUCH_TARGET = 44;
 
 /** On a tablet, content stops at this width and is centred. */
 export const CONTENT_WIDTH = 560;
+/** The Calendar's maximum width, which is larger because a grid has no long lines of text. */
+export const CALENDAR_WIDTH = 760;
 
 export const MOTION_MS = 180;
 

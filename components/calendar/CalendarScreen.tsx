@@ -7,12 +7,18 @@ import { MonthView } from '@/components/calendar/MonthView';
 import { NextAlarmCard } from '@/components/calendar/NextAlarmCard';
 import { Warnings } from '@/components/calendar/Warnings';
 import { Screen } from '@/components/ui/Screen';
-import { SPACE } from '@/constants/scales';
+import { CALENDAR_WIDTH, SPACE } from '@/constants/scales';
 
 /** It reads no state itself, so each part is drawn again only for what that part shows. */
 export function CalendarScreen(): ReactElement {
   return (
-    <Screen header={<CalendarHeader />} footer={<BannerSlot />} flushFooter contentStyle={styles.body}>
+    <Screen
+      header={<CalendarHeader />}
+      footer={<BannerSlot />}
+      flushFooter
+      maxWidth={CALENDAR_WIDTH}
+      contentStyle={styles.body}
+    >
       <View style={styles.cards}>
         <NextAlarmCard />
         <Warnings />

@@ -1,6 +1,13 @@
 import { router } from 'expo-router';
-import { type ReactElement, type ReactNode, useCallback, useDeferredValue } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { type ReactElement, type ReactNode, useCallback, useDeferredValue, useState } from 'react';
+import {
+  type LayoutChangeEvent,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
@@ -14,14 +21,18 @@ import { useLocale, useOutlook } from '@/hooks/use-app-state';
 import type { Pager } from '@/hooks/use-pager';
 import type { LocalDate } from '@/types/fields';
 
-const TALLEST_MONTH = 624;
+const MAX_MONTH_HEIGHT = 624;
+const MIN_TABLET_WIDTH = 600;
+const TABLET_CELL_SCALE = 1.4;
 
 /** The month on show, between the two that a swipe pulls in. */
 export function MonthPager({ page, position, width, swiping, pan }: Pager): ReactElement {
   const outlook = useOutlook();
   const { fontScale } = useWindowDimensions();
   const weeks = weeksOf(monthOnPage(page), useLocale().firstWeekday).length;
-  const minHeight = weeks * TOUCH_TARGET * clamp(fontScale, 1, CELL_TEXT_SCALE);
+  const [cellScale, setCellScale] = useState(1);
+  const minHeight = weeks * TOUCH_TARGET * cellScale * clamp(fontScale, 1, CELL_TEXT_SCALE);
+  const maxHeight = MAX_MONTH_HEIGHT * cellScale;
 
   // The neighbours follow in the background: after the first paint, an edit or a turn of the page.
   const laterOutlook = useDeferredValue(outlook);
@@ -35,17 +46,18 @@ export function MonthPager({ page, position, width, swiping, pan }: Pager): Reac
     [swiping],
   );
 
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    width.set(layout.width);
+    setCellScale(layout.width >= MIN_TABLET_WIDTH ? TABLET_CELL_SCALE : 1);
+  }
+
   return (
     <>
       <View style={styles.margins}>
         <WeekdayNames />
       </View>
       <GestureDetector gesture={pan} touchAction="pan-y">
-        <View
-          collapsable={false}
-          onLayout={(event) => width.set(event.nativeEvent.layout.width)}
-          style={[styles.window, { minHeight }]}
-        >
+        <View collapsable={false} onLayout={handleLayout} style={[styles.window, { minHeight, maxHeight }]}>
           {[...pages].map((each) => (
             <Page key={each} page={each} position={position} hidden={each !== page}>
               <MonthGrid
@@ -53,6 +65,7 @@ export function MonthPager({ page, position, width, swiping, pan }: Pager): Reac
                 month={monthOnPage(each)}
                 onShow={each === page}
                 onPressDay={openDay}
+                cellScale={cellScale}
               />
             </Page>
           ))}
@@ -83,7 +96,6 @@ function Page({ page, position, hidden, children }: PageProps): ReactElement {
 const styles = StyleSheet.create({
   window: {
     flexGrow: 1,
-    maxHeight: TALLEST_MONTH,
     // A browser scrolls what is merely hidden, to show a cell that takes the focus while it slides in.
     overflow: Platform.select({ web: 'clip', default: 'hidden' }) as ViewStyle['overflow'],
   },

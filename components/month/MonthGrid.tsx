@@ -15,6 +15,8 @@ interface MonthGridProps {
   onPressDay?: (date: LocalDate) => void;
   /** For the Calendar's month on show, whose cells alone have test ids and take the keyboard's focus. */
   onShow?: boolean;
+  /** Multiplies the size of each cell's text and marks. */
+  cellScale?: number;
 }
 
 /** Each day of a month with its alarm. `MonthHeader` and `WeekdayNames` go above it. */
@@ -23,6 +25,7 @@ export const MonthGrid = memo(function MonthGrid({
   month,
   onPressDay,
   onShow = false,
+  cellScale = 1,
 }: MonthGridProps): ReactElement {
   const today = useToday();
   const { hour12 } = useLocale();
@@ -34,6 +37,7 @@ export const MonthGrid = memo(function MonthGrid({
         <DayCell
           {...summarizeDay(outlook, date, today, hour12)}
           narrow={narrow}
+          scale={cellScale}
           onShow={onShow}
           onPress={onPressDay}
         />

@@ -9,14 +9,17 @@ interface ShiftMarkProps {
   code: string;
   color: ShiftColorName;
   quiet?: boolean;
+  /** Multiplies the default size of 13 pt. */
+  scale?: number;
 }
 
 /** A shift's letter on its colour. */
-export function ShiftMark({ code, color: name, quiet = false }: ShiftMarkProps): ReactElement {
+export function ShiftMark({ code, color: name, quiet = false, scale = 1 }: ShiftMarkProps): ReactElement {
   const { color, container } = SHIFT_COLORS[name][useTheme().scheme];
   const look = quiet ? { color, backgroundColor: container } : { color: container, backgroundColor: color };
+  const dimensions = { width: 13 * scale, lineHeight: 13 * scale, fontSize: 10 * scale };
   return (
-    <Text allowFontScaling={false} style={[styles.mark, look]}>
+    <Text allowFontScaling={false} style={[styles.mark, dimensions, look]}>
       {code}
     </Text>
   );
@@ -24,12 +27,9 @@ export function ShiftMark({ code, color: name, quiet = false }: ShiftMarkProps):
 
 const styles = StyleSheet.create({
   mark: {
-    width: 13,
     borderRadius: 4,
     overflow: 'hidden',
     fontFamily: FONTS.bold,
-    fontSize: 10,
-    lineHeight: 13,
     textAlign: 'center',
   },
 });

@@ -49,7 +49,7 @@ export function RulesScreen(): ReactElement {
         <Notice
           kind="warning"
           title="Premium has ended"
-          text="Everything is kept. What is greyed is inactive until you renew."
+          text="Everything is kept. Anything greyed out is inactive until you renew."
           action={{ label: 'Renew Premium', onPress: () => gate(lapsedKind) }}
         />
       )}

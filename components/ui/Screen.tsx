@@ -10,7 +10,7 @@ import { DividedScrollView } from '@/components/ui/DividedScrollView';
 import { CONTENT_COLUMN } from '@/components/ui/layout';
 import { ScreenHeader, type ScreenHeaderProps } from '@/components/ui/ScreenHeader';
 import { ThemedStatusBar } from '@/components/ui/ThemedStatusBar';
-import { SPACE } from '@/constants/scales';
+import { CONTENT_WIDTH, SPACE } from '@/constants/scales';
 import { makeStyles } from '@/hooks/theme-provider';
 
 /** Lets the last item scroll clear of the add button. */
@@ -30,6 +30,8 @@ interface ScreenProps extends ScreenHeaderProps {
   /** Turn off for a body that brings its own list. */
   scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
+  /** Applies to the header and the body. */
+  maxWidth?: number;
   contentStyle?: StyleProp<ViewStyle>;
 }
 
@@ -42,6 +44,7 @@ export function Screen({
   backdrop,
   scroll = true,
   scrollRef,
+  maxWidth = CONTENT_WIDTH,
   contentStyle,
   ...headerProps
 }: ScreenProps): ReactElement {
@@ -54,7 +57,7 @@ export function Screen({
       {focused && <ThemedStatusBar />}
       {backdrop ? <View style={styles.backdrop}>{backdrop}</View> : null}
       <View style={[styles.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-        <View style={CONTENT_COLUMN}>
+        <View style={[CONTENT_COLUMN, { maxWidth }]}>
           {headerProps.title ? <ScreenHeader {...headerProps} /> : null}
           {header}
         </View>
@@ -67,6 +70,7 @@ export function Screen({
             contentContainerStyle={[
               styles.body,
               styles.scrolling,
+              { maxWidth },
               add && { paddingBottom: bottom + ADD_CLEARANCE },
               contentStyle,
             ]}
@@ -74,7 +78,7 @@ export function Screen({
             {children}
           </DividedScrollView>
         ) : (
-          <View style={[styles.body, styles.fill, contentStyle]}>{children}</View>
+          <View style={[styles.body, styles.fill, { maxWidth }, contentStyle]}>{children}</View>
         )}
         <View style={add && styles.floating}>
           <BottomBar flush={flushFooter}>{add ? <AddButton {...add} /> : footer}</BottomBar>

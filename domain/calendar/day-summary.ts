@@ -80,15 +80,16 @@ export function summarizeDay(
   };
 }
 
-/** The marks that the legend explains only in a month that has them. */
+/** The marks that the legend explains only in a month that has them. `shifts` is sorted by alarm time. */
 export function getLegendMarks(
   outlook: Outlook,
   month: LocalMonth,
 ): { hollowPaw: boolean; timeOff: boolean; shifts: Shift[] } {
   const days = datesIn(month).map(outlook.schedule.day);
+  const shifts = new Set(days.flatMap((day) => shiftFrom(day.winner?.source) ?? []));
   return {
     hollowPaw: days.some((day) => pawOn(outlook, day) === 'hollow'),
     timeOff: days.some((day) => day.winner?.source.kind === 'timeOff'),
-    shifts: [...new Set(days.flatMap((day) => shiftFrom(day.winner?.source) ?? []))],
+    shifts: [...shifts].sort((a, b) => a.time.localeCompare(b.time)),
   };
 }

@@ -33,6 +33,21 @@ test('a stepper fits on one line on a small phone', async ({ page, phone, consol
   expect(labelBounds.x + labelBounds.width).toBeLessThanOrEqual(buttonBounds.x);
 });
 
+test("the Calendar's cells use a tablet's width", async ({ page, phone }) => {
+  await page.setViewportSize(VIEWPORTS.tablet);
+  await phone.install(FREE);
+
+  const cellBounds = (await cell(page, '2027-03-24').boundingBox())!;
+
+  expect(cellBounds.width).toBeGreaterThan(100);
+});
+
+test('the legend lists shifts by alarm time', async ({ page, phone, consoleErrors }) => {
+  await enterState(CATALOGUE['calendar-rota-three-shifts'], { page, phone, consoleErrors });
+
+  await expect(page.getByTestId('legend')).toHaveText(/Day.*Evening.*Night/);
+});
+
 test('the Calendar hides its empty state while data is unreadable', async ({
   page,
   phone,
