@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 
 import { AlarmsSection } from '@/components/day/AlarmsSection';
 import { DayActions } from '@/components/day/DayActions';
@@ -21,8 +21,6 @@ export function DayScreen(): ReactElement {
   const today = useToday();
   const premium = useIsPremium();
   const isNarrow = useIsNarrow();
-  // The alarms are drawn first, so that opening never waits for the quota's forecast.
-  const opened = useDeferredValue(true, false);
   if (!isCalendarDate(date)) return <MissingDate />;
 
   const day = schedule.day(date);
@@ -32,16 +30,12 @@ export function DayScreen(): ReactElement {
     <Screen key={date} title={title}>
       <HolidayCard day={day} past={past} />
       <AlarmsSection day={day} past={past} />
-      {opened && (
-        <>
-          {!premium && !past && <LapsedSection day={day} />}
-          <SeriousSection day={day} past={past} />
-          {past ? (
-            <Footnote>This date has passed, so it can no longer be changed.</Footnote>
-          ) : (
-            <DayActions day={day} />
-          )}
-        </>
+      {!premium && !past && <LapsedSection day={day} />}
+      <SeriousSection day={day} past={past} />
+      {past ? (
+        <Footnote>This date has passed, so it can no longer be changed.</Footnote>
+      ) : (
+        <DayActions day={day} />
       )}
     </Screen>
   );

@@ -20,7 +20,7 @@ import { rulesOfKind } from '@/domain/resolution/rules-of-kind';
 import { sameDays } from '@/domain/rules/draft';
 import { needsPremium } from '@/domain/rules/list';
 import { weekdayName } from '@/domain/time/format';
-import { useEngineState } from '@/hooks/engine-provider';
+import { useEngine, useEngineState } from '@/hooks/engine-provider';
 import { type RuleSubject, useRuleDraft } from '@/hooks/use-rule-draft';
 
 function titleOf(subject: RuleSubject): string {
@@ -38,13 +38,17 @@ function openClash(refusal: Refusal): Action | undefined {
 export function RuleEditor({ subject }: { subject: RuleSubject }): ReactElement {
   const draft = useRuleDraft(subject);
   const { id, kind, enabled } = draft.rule;
-  const rules = useEngineState((state) => state.data.rules);
+  const { store } = useEngine();
   const [timeError, setTimeError] = useState<string | null>(null);
   // One day of a wider rule has nothing of its own to delete.
   const [saved] = useState(() =>
-    rulesOfKind(rules, kind).find((other) => other.id === id && sameDays(other, draft.rule)),
+    rulesOfKind(store.getState().data.rules, kind).find(
+      (other) => other.id === id && sameDays(other, draft.rule),
+    ),
   );
-  const holidayRule = kind === 'holiday' && rules.find((other) => other.kind === kind && other.id !== id);
+  const holidayRule = useEngineState(
+    ({ data }) => kind === 'holiday' && data.rules.find((other) => other.kind === kind && other.id !== id),
+  );
 
   return (
     <EditorScreen
