@@ -32,7 +32,7 @@ export function EntryGroup({ kind, rank, entries }: EntryGroupProps): ReactEleme
           aria-label={`Show all ${entries.length}, ${group}`}
           variant="text"
           size="small"
-          onPress={() => router.push({ pathname: '/rules', params: { list: kind } })}
+          onPress={() => router.navigate({ pathname: '/rules/[list]', params: { list: kind } })}
         />
       )}
     </>

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -13,7 +14,8 @@ import { deleteEntries, ENTRY_KINDS, entryKey } from '@/domain/rules/list';
 import { useRuleList } from '@/hooks/use-rule-list';
 
 /** All the records of one kind, or all the `past` ones. Only those near the screen are drawn. */
-export function EntryListScreen({ list }: { list: string }): ReactElement {
+export function EntryListScreen(): ReactElement {
+  const { list } = useLocalSearchParams<{ list: string }>();
   const { current, past } = useRuleList();
   const kind = ENTRY_KINDS.find((each) => each === list);
   if (!kind && list !== 'past')

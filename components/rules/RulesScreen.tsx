@@ -74,7 +74,7 @@ export function RulesScreen(): ReactElement {
           label={`Past dates (${past.length})`}
           variant="text"
           size="small"
-          onPress={() => router.push({ pathname: '/rules', params: { list: 'past' } })}
+          onPress={() => router.navigate('/rules/past')}
         />
       )}
       {datePicker}

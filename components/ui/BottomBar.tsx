@@ -1,32 +1,12 @@
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, useIsFocused } from 'expo-router';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { CONTENT_COLUMN } from '@/components/ui/layout';
 import { SPACE } from '@/constants/scales';
 import { useToast } from '@/hooks/toast-provider';
-
-/** Android's default double-tap timeout. */
-const DOUBLE_TAP_TIMEOUT_MS = 300;
-
-/**
- * False until `DOUBLE_TAP_TIMEOUT_MS` after the screen gains focus. Every screen has its main action in the same
- * position, so the second tap of a double tap on "Add rule" would otherwise press Save.
- */
-function useAcceptsTouches(): boolean {
-  const [acceptsTouches, setAcceptsTouches] = useState(false);
-  useFocusEffect(
-    useCallback(() => {
-      const timer = setTimeout(() => setAcceptsTouches(true), DOUBLE_TAP_TIMEOUT_MS);
-      return () => {
-        clearTimeout(timer);
-        setAcceptsTouches(false);
-      };
-    }, []),
-  );
-  return acceptsTouches;
-}
 
 interface BottomBarProps {
   children?: ReactNode;
@@ -39,7 +19,7 @@ export function BottomBar({ children, flush = false }: BottomBarProps): ReactEle
   const insets = useSafeAreaInsets();
   const { store } = useToast();
   const [height, setHeight] = useState(0);
-  const acceptsTouches = useAcceptsTouches();
+  const isFocused = useIsFocused();
   const padded = Boolean(children) && !flush;
 
   useFocusEffect(
@@ -63,7 +43,8 @@ export function BottomBar({ children, flush = false }: BottomBarProps): ReactEle
       ]}
     >
       {children}
-      {padded && !acceptsTouches && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      {/* Main actions share one position, so a double tap on "Add rule" would also press Save. */}
+      {padded && isFocused && <DoubleTapGuard />}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+/** Android's default double-tap timeout. */
 const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 /** Covers its parent for `DOUBLE_TAP_TIMEOUT_MS` after mounting, to absorb the second tap of a double tap. */

@@ -7,6 +7,7 @@ import type { Action } from '@/components/ui/action';
 import { AddButton } from '@/components/ui/AddButton';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { DividedScrollView } from '@/components/ui/DividedScrollView';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { CONTENT_COLUMN } from '@/components/ui/layout';
 import { ScreenHeader, type ScreenHeaderProps } from '@/components/ui/ScreenHeader';
 import { ThemedStatusBar } from '@/components/ui/ThemedStatusBar';
@@ -60,6 +61,8 @@ export function Screen({
         <View style={[CONTENT_COLUMN, { maxWidth }]}>
           {headerProps.title ? <ScreenHeader {...headerProps} /> : null}
           {header}
+          {/* Back and Close share one position, so a double tap would pop two screens. */}
+          {headerProps.title && focused ? <DoubleTapGuard /> : null}
         </View>
         {scroll ? (
           <DividedScrollView

@@ -148,6 +148,14 @@ test('a double tap on "Add rule" does not press Save', async ({ page, phone }) =
   expect(await phone.stored('rules')).toBeNull();
 });
 
+test('a double tap on Close goes back one screen', async ({ page, phone }) => {
+  await openRules(page, phone);
+  await button(page, 'Add rule').click();
+  await doubleTap(button(page, 'Close'));
+  await phone.open();
+  await expect(page).toHaveURL('/rules');
+});
+
 for (const name of [/^Override this day$/, /^Add extra alarm$/, /From your Mon–Fri rule/]) {
   test(`a double tap on ${name} opens one editor`, async ({ page, phone }) => {
     await phone.install(PREMIUM);

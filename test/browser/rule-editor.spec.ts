@@ -386,7 +386,7 @@ test('an unknown id or a bad parameter gets a screen with a way out', async ({ p
     '/rule/rota',
     '/rule/new?kind=yearly',
     '/rule/new?weekday=7',
-    '/rules?list=x',
+    '/rules/x',
   ]) {
     await page.goto(link);
     await expect(heading(page, /isn't here$/)).toBeVisible();

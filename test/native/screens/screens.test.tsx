@@ -43,6 +43,7 @@ test.each([
   ['/rule/new?kind=holiday', /rule/i],
   ['/rule/new?kind=nthWeek', /rule/i],
   ['/rules', 'Rules'],
+  ['/rules/past', 'Past dates'],
   ['/settings', 'Settings'],
   ['/settings/licences', 'Licences'],
   ['/settings/privacy', /Privacy/],

@@ -1,0 +1,1 @@
+export { EntryListScreen as default } from '@/components/rules/EntryListScreen';
