@@ -7,6 +7,7 @@ import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import type { ColorRole } from '@/constants/colors';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/scales';
 import { makeStyles, useTheme } from '@/hooks/theme-provider';
+import { useLargeText } from '@/hooks/use-large-text';
 
 type Variant = 'filled' | 'tonal' | 'neutral' | 'outlined' | 'text' | 'danger' | 'dangerText';
 
@@ -47,6 +48,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const detailSeparator = useLargeText() ? '\n' : '  ';
   const look = VARIANTS[variant];
   const ink = props.disabled ? 'outline' : look.ink;
   const ground = look.ground && colors[props.disabled ? 'surfaceContainerHigh' : look.ground];
@@ -62,6 +64,7 @@ export function Button({
       style={[
         styles.button,
         styles[size],
+        busy && size === 'regular' && styles.busy,
         variant === 'outlined' && styles.outlined,
         { backgroundColor: ground },
         style,
@@ -71,7 +74,7 @@ export function Button({
       {icon && !busy && <Icon icon={icon} size={size === 'small' ? 16 : 20} tone={ink} />}
       <Text variant={LABEL_TYPE[size]} tone={ink} align="center" style={styles.label}>
         {label}
-        {detail ? <Text tone={ink}>{`  ${detail}`}</Text> : null}
+        {detail ? <Text tone={ink}>{detailSeparator + detail}</Text> : null}
       </Text>
     </Touchable>
   );
@@ -89,6 +92,8 @@ const useStyles = makeStyles((colors) => ({
   small: { minHeight: TOUCH_TARGET, paddingHorizontal: SPACE.lg },
   regular: { minHeight: 56, paddingHorizontal: SPACE.xl },
   large: { minHeight: 72, paddingHorizontal: SPACE.xl },
+  // Offsets the spinner's width, so that the label does not wrap.
+  busy: { paddingHorizontal: SPACE.md },
   outlined: { borderWidth: 1, borderColor: colors.outline },
   label: { flexShrink: 1 },
 }));
