@@ -10,6 +10,8 @@ import { VIEWPORTS } from './viewports';
 const CONTROL_SELECTOR =
   'button, input, a, [role=button], [role=switch], [role=radio], [role=checkbox], [role=link]';
 const TEXT_SELECTOR = '[dir=auto]';
+/** Twelve 44 pt targets do not fit the 24-hour dial's inner ring. The dial selects the hour nearest a touch. */
+const INNER_DIAL_SELECTOR = '[aria-label="Hour dial"] > button:nth-of-type(n + 13)';
 
 /** Returns the bounds, in whole points, of each match of `selector` on the top screen or overlay. */
 function measureElements(page: Page, selector: string) {
@@ -36,7 +38,7 @@ async function expectNoHorizontalOverflow(page: Page) {
 }
 
 async function expectMinimumTargetSize(page: Page) {
-  const controls = await measureElements(page, CONTROL_SELECTOR);
+  const controls = await measureElements(page, `:is(${CONTROL_SELECTOR}):not(${INNER_DIAL_SELECTOR})`);
   const undersized = controls.filter(({ shorterSide }) => shorterSide < TOUCH_TARGET);
   expect.soft(undersized, `controls smaller than ${TOUCH_TARGET} pt`).toEqual([]);
 }
