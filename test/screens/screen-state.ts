@@ -26,13 +26,16 @@ interface Fixtures {
 const STABLE_FRAME_COUNT = 3;
 const THEME_TIMEOUT_MS = 2000;
 
-/** Waits until no element moves and no finite animation runs. Requires reduced motion, which stops the loops. */
+/** Waits until no element moves or fades. Requires reduced motion, which stops the loops. */
 export async function waitForStableLayout(page: Page) {
   await page.evaluate(async (requiredFrameCount) => {
     function serializeLayout() {
       // A spinner rotates even with reduced motion.
       const elements = document.querySelectorAll('#app div:not([role=progressbar] *)');
-      return JSON.stringify([...elements].map((element) => element.getBoundingClientRect()));
+      // Reanimated fades the scene through inline styles, which `getAnimations` does not list.
+      return JSON.stringify(
+        [...elements].map((element) => [element.getBoundingClientRect(), element.style.cssText]),
+      );
     }
 
     function isRunningFiniteAnimation({ playState, effect }: Animation) {
