@@ -2,9 +2,12 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
+const releaseConfig = require('../metro.config');
 const { version, extra } = require('./app.config');
 
 const config = getDefaultConfig(__dirname);
+
+config.transformer.getTransformOptions = releaseConfig.transformer.getTransformOptions;
 
 // The app's source lies above this project root.
 config.watchFolders = [path.dirname(__dirname)];
