@@ -1,5 +1,12 @@
-import { router } from 'expo-router';
-import { type ReactElement, type ReactNode, useCallback, useDeferredValue, useState } from 'react';
+import { router, useIsFocused } from 'expo-router';
+import {
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useDeferredValue,
+  useState,
+} from 'react';
 import {
   type LayoutChangeEvent,
   Platform,
@@ -27,15 +34,13 @@ const TABLET_CELL_SCALE = 1.4;
 
 /** The month on show, between the two that a swipe pulls in. */
 export function MonthPager({ page, position, width, swiping, pan }: Pager): ReactElement {
-  const outlook = useOutlook();
   const { fontScale } = useWindowDimensions();
   const weeks = weeksOf(monthOnPage(page), useLocale().firstWeekday).length;
   const [cellScale, setCellScale] = useState(1);
   const minHeight = weeks * TOUCH_TARGET * cellScale * clamp(fontScale, 1, CELL_TEXT_SCALE);
   const maxHeight = MAX_MONTH_HEIGHT * cellScale;
 
-  // The neighbours follow in the background: after the first paint, an edit or a turn of the page.
-  const laterOutlook = useDeferredValue(outlook);
+  // The neighbours follow in the background: after the first paint or a turn of the page.
   const middle = useDeferredValue<number | null>(page, null);
   const pages = new Set(middle === null ? [page] : [middle - 1, middle, middle + 1, page]);
 
@@ -60,8 +65,7 @@ export function MonthPager({ page, position, width, swiping, pan }: Pager): Reac
         <View collapsable={false} onLayout={handleLayout} style={[styles.window, { minHeight, maxHeight }]}>
           {[...pages].map((each) => (
             <Page key={each} page={each} position={position} hidden={each !== page}>
-              <MonthGrid
-                outlook={each === page ? outlook : laterOutlook}
+              <PageGrid
                 month={monthOnPage(each)}
                 onShow={each === page}
                 onPressDay={openDay}
@@ -73,6 +77,14 @@ export function MonthPager({ page, position, width, swiping, pan }: Pager): Reac
       </GestureDetector>
     </>
   );
+}
+
+/** A month that is off screen, or beneath another screen, re-renders in the background and never delays a save. */
+function PageGrid(props: Omit<ComponentProps<typeof MonthGrid>, 'outlook'>): ReactElement {
+  const outlook = useOutlook();
+  const deferredOutlook = useDeferredValue(outlook);
+  const isVisible = useIsFocused() && props.onShow;
+  return <MonthGrid {...props} outlook={isVisible ? outlook : deferredOutlook} />;
 }
 
 interface PageProps {

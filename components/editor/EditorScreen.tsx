@@ -13,8 +13,8 @@ import { Screen } from '@/components/ui/Screen';
 import type { PremiumFeature } from '@/constants/premium-features';
 import type { Edit, Refusal } from '@/domain/edits/edit';
 import type { Schedule } from '@/domain/resolution/schedule';
-import { useEngine } from '@/hooks/engine-provider';
-import { useIsPremium, useOutlook } from '@/hooks/use-app-state';
+import { useEngine, useEngineState } from '@/hooks/engine-provider';
+import { useIsPremium } from '@/hooks/use-app-state';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { usePremiumGate } from '@/hooks/use-premium-gate';
 import { useSave } from '@/hooks/use-save';
@@ -59,7 +59,6 @@ export function EditorScreen({
   const premium = useIsPremium();
   const focused = useIsFocused();
   const { store } = useEngine();
-  const { schedule } = useOutlook();
   const [phase, setPhase] = useState<'editing' | 'confirmingDelete' | 'saving' | 'saved'>('editing');
   const [attempt, setAttempt] = useState<Attempt | null>(null);
   const question = useLeaveGuard(dirty && phase !== 'saved');
@@ -69,21 +68,27 @@ export function EditorScreen({
     if (phase === 'saved' && focused) goBack();
   }, [phase, focused]);
 
+  function recordAttempt(refusal: Refusal | null): void {
+    setAttempt({ edit, schedule: store.getState().outlook.schedule, refusal });
+  }
+
   async function submit(change: Edit, confirm: string = 'Saved'): Promise<void> {
     setPhase('saving');
     const result = await save(change, { confirm, quietRefusal: true });
-    setAttempt({ edit, schedule: store.getState().outlook.schedule, refusal: result.ok ? null : result });
+    recordAttempt(result.ok ? null : result);
     setPhase(result.ok ? 'saved' : 'editing');
   }
 
   function onSave(): void {
-    if (inputError) setAttempt({ edit, schedule, refusal: null });
+    if (inputError) recordAttempt(null);
     else if (feature && !premium) gate(feature);
     else void submit(edit);
   }
 
-  const tried = attempt?.edit === edit && attempt.schedule === schedule;
-  const refusal = tried && !inputError ? attempt.refusal : null;
+  const tried = useEngineState(
+    ({ outlook }) => attempt?.edit === edit && attempt.schedule === outlook.schedule,
+  );
+  const refusal = tried && !inputError ? attempt?.refusal : null;
   const problem = tried ? (inputError ?? refusal?.message) : undefined;
 
   return (

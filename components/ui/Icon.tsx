@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from 'react';
+import { type ComponentType, memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTone, type Tone } from '@/components/ui/Text';
@@ -12,11 +12,11 @@ interface IconProps {
   tone?: Tone;
 }
 
-export function Icon({ icon: Mark, size = 20, tone }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ icon: Mark, size = 20, tone }: IconProps): ReactElement {
   const color = useTone(tone);
   return (
     <View aria-hidden>
       <Mark size={size} color={color} />
     </View>
   );
-}
+});
