@@ -58,10 +58,13 @@ export function alarmLabel(source: Source): string {
   return 'rule' in source ? `${ruleName(source.rule)} alarm` : 'Alarm';
 }
 
-/** Why a ring was missed, to follow its label or a count. */
-export function missCause(sounded: Ring['sounded']): string {
-  return sounded === 'no' ? 'could not ring' : 'rang with no answer';
-}
+/** Why a ring was missed, by its `sounded` value. The text follows the ring's label or a count. */
+export const MISS_CAUSES: Record<Ring['sounded'], string> = {
+  yes: 'rang with no answer',
+  // The iPhone may have been switched off, so the text does not claim that the alarm rang.
+  assumed: 'got no answer',
+  no: 'could not ring',
+};
 
 type DateAndTime = Pick<Ring, 'date' | 'time'>;
 

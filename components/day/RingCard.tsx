@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import type { RecordedEntry } from '@/domain/day/entries';
 import { alarmNotes, sourceLine } from '@/domain/day/explain';
-import { fallbackNote, ringStory } from '@/domain/day/ring-story';
+import { fallbackNote, describeRing } from '@/domain/day/ring-story';
 import { undoSkip } from '@/domain/rings/actions';
 import { useEngine, useEngineState } from '@/hooks/engine-provider';
 import { useLocale, useOutlook } from '@/hooks/use-app-state';
@@ -41,7 +41,7 @@ export function RingCard({ entry, past }: { entry: RecordedEntry; past: boolean 
       }
     >
       <Text variant="label" tone={ring.state === 'missed' ? 'error' : 'onSurface'}>
-        {ringStory(ring, zone, hour12)}
+        {describeRing(ring, zone, hour12)}
       </Text>
     </TimeCard>
   );

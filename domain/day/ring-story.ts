@@ -15,7 +15,7 @@ function snoozed({ snoozesUsed }: Ring): string {
 }
 
 /** "Rang, snoozed twice, stopped at 6:41". */
-export function ringStory(ring: Ring, zone: Zone, hour12: boolean): string {
+export function describeRing(ring: Ring, zone: Zone, hour12: boolean): string {
   const { end, mission } = ring;
   if (!end) {
     if (ring.state !== 'snoozed') return 'Ringing now';
@@ -34,9 +34,9 @@ export function ringStory(ring: Ring, zone: Zone, hour12: boolean): string {
       return `Skipped at ${time}: you were already up`;
     case 'missed':
       if (ring.sounded === 'no') return 'Could not ring';
-      return mission?.steps
-        ? `Missed: walked ${mission.steps} of ${mission.goal} steps by ${time}`
-        : `Missed: rang${snoozed(ring)}, no answer by ${time}`;
+      if (mission?.steps) return `Missed: walked ${mission.steps} of ${mission.goal} steps by ${time}`;
+      if (ring.sounded === 'assumed') return `Missed: no answer by ${time}`;
+      return `Missed: rang${snoozed(ring)}, no answer by ${time}`;
   }
 }
 

@@ -5,7 +5,7 @@ import type { RingRecords } from '@/types/stored-data';
 import type { Moment } from '../rings/moment';
 import { isUnseenMiss } from '../rings/records';
 import { opening } from './alarm-notifications';
-import { missedNotice } from './notices';
+import { createMissedNotice } from './notices';
 
 /** What an app off screen must deliver by itself after settling, because the phone has no trigger for it. */
 export function announcements(
@@ -29,5 +29,5 @@ export function announcements(
 
   const last = after.history.at(-1);
   const justMissed = last && isUnseenMiss(last) && !before.history.includes(last);
-  return justMissed ? [...openings, missedNotice(last, now, hour12)] : openings;
+  return justMissed ? [...openings, createMissedNotice(last, now, hour12)] : openings;
 }

@@ -3,7 +3,7 @@ import type { Instant, LocalDate } from '@/types/fields';
 import type { PlannedNotification } from '@/types/notification';
 import type { Ring } from '@/types/ring';
 
-import { missCause } from '../describe';
+import { MISS_CAUSES } from '../describe';
 import type { PlanEnding } from '../premium/entitlement';
 import type { DayAlarm } from '../resolution/resolve-day';
 import { addDays } from '../time/dates';
@@ -31,9 +31,9 @@ export function openAppNotice(firstUnscheduled: DayAlarm, at: Instant): PlannedN
   return notice('open-app', at, 'Open Sunfetch to keep your alarms ringing', body);
 }
 
-export function missedNotice(ring: Ring, now: Instant, hour12: boolean): PlannedNotification {
-  const what = missCause(ring.sounded);
-  return notice('missed', now, `Missed alarm at ${formatTime(ring.time, hour12)}`, `${ring.label} ${what}.`);
+export function createMissedNotice(ring: Ring, now: Instant, hour12: boolean): PlannedNotification {
+  const body = `${ring.label} ${MISS_CAUSES[ring.sounded]}.`;
+  return notice('missed', now, `Missed alarm at ${formatTime(ring.time, hour12)}`, body);
 }
 
 export function planEndingNotice({ warnAt, date }: PlanEnding): PlannedNotification {

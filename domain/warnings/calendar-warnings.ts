@@ -1,6 +1,6 @@
 import type { AlarmCheck } from '../access/alarm-checks';
 import { sortedBy } from '../lists';
-import { missedWarning } from './missed';
+import { getMissedWarning } from './missed';
 import { motionWarning, phoneWarning } from './phone';
 import { getLapseWarning, planEndingWarning } from './premium';
 import { damageWarning, failedSaveWarning, unreadableWarning } from './storage';
@@ -12,7 +12,7 @@ export function calendarWarnings(input: WarningInput, checks: readonly AlarmChec
     unreadableWarning(input),
     damageWarning(input),
     failedSaveWarning(input),
-    missedWarning(input),
+    getMissedWarning(input),
     // An alarm that is sure to change must not hide behind a risk that the user has chosen to live with.
     getLapseWarning(input),
     planEndingWarning(input),

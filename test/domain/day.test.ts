@@ -2,7 +2,7 @@ import { dayEntries, lapsedEntries } from '@/domain/day/entries';
 import { alarmNotes, workedHolidayNote } from '@/domain/day/explain';
 import { createExtra } from '@/domain/day/extra-draft';
 import { overrideDraft } from '@/domain/day/override-draft';
-import { fallbackNote, ringStory } from '@/domain/day/ring-story';
+import { fallbackNote, describeRing } from '@/domain/day/ring-story';
 import { getLabelError } from '@/domain/edits/label-error';
 import { withNewMission } from '@/domain/rings/mission';
 import { ringFor } from '@/domain/rings/ring';
@@ -33,9 +33,10 @@ describe("a ring's story", () => {
     [{ end: end('joined'), mission }, 'Rang, and joined the Mission under way'],
     [{ end: end('missed'), snoozesUsed: 2 }, 'Missed: rang, snoozed twice, no answer by 6:41 AM'],
     [{ end: end('missed'), mission: { ...mission, steps: 20 } }, 'Missed: walked 20 of 300 steps by 6:41 AM'],
+    [{ end: end('missed'), sounded: 'assumed' }, 'Missed: no answer by 6:41 AM'],
     [{ end: end('missed'), sounded: 'no' }, 'Could not ring'],
   ])('case %#', (fields, story) => {
-    expect(ringStory({ ...RING, sounded: 'yes', ...fields }, schedule.zone, true)).toBe(story);
+    expect(describeRing({ ...RING, sounded: 'yes', ...fields }, schedule.zone, true)).toBe(story);
   });
 
   test('says why a Serious alarm rang as regular', () => {

@@ -73,6 +73,13 @@ test('missed alarms say whether they rang', async () => {
   });
 });
 
+test('an alarm that was due while an iPhone was off is not reported as rung', async () => {
+  const phone = await install({ platform: 'ios', now: march(2, '06:00') });
+  await phone.reboot(240);
+  await phone.open();
+  expect(warningsOn(phone)).toMatchObject([{ text: 'Daily alarm got no answer.', remedy: 'alarmCheck' }]);
+});
+
 test('motion matters only in the two weeks before a Serious alarm', async () => {
   const phone = await install({ seriousDates: [{ date: '2027-03-15', enabled: true }] });
   await phone.setPermission('motion', false);
