@@ -5,6 +5,7 @@ import { firstUnscheduled, planWindow } from '@/domain/plan/window';
 import { planEnding } from '@/domain/premium/entitlement';
 import { readNotificationId } from '@/domain/rings/ids';
 import { isSounding } from '@/domain/rings/ring';
+import { getRotaCutoffDate } from '@/domain/rota/grace';
 import { addDays, MINUTE } from '@/domain/time/dates';
 import type { Armed } from '@/types/ring';
 
@@ -59,6 +60,7 @@ export async function syncWindow(
     phone,
     hour12: state.locale.hour12,
     planEnding: planEnding(state.entitlement, zone),
+    rotaCutoffDate: getRotaCutoffDate(state, state.today),
   });
 
   const failures = await schedule.apply({

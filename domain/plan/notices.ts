@@ -41,6 +41,16 @@ export function planEndingNotice({ warnAt, date }: PlanEnding): PlannedNotificat
   return notice('premium-ending', warnAt, title, 'Open Sunfetch to see which alarms will change.');
 }
 
+/** Due on the evening before `cutoffDate`, the last date on which a lapsed rota rings. */
+export function createRotaCutoffNotice(cutoffDate: LocalDate, zone: Zone): PlannedNotification {
+  return notice(
+    'rota-cutoff',
+    zone.instantOf(addDays(cutoffDate, -1), REMINDER_TIME),
+    `Your rota stops ringing after ${formatLongDate(cutoffDate)}`,
+    'Renew Premium to keep it, or set weekday rules for your shifts.',
+  );
+}
+
 export function lapseNotice(firstChange: LocalDate | undefined, now: Instant): PlannedNotification {
   const body = firstChange
     ? `Your alarm on ${formatLongDate(firstChange)} is the first to change. Open Sunfetch to check it.`

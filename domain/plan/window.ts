@@ -1,5 +1,5 @@
 import { HORIZON_DAYS, REPEATS_AHEAD, RING_MINUTES, WINDOW_DAYS } from '@/constants/limits';
-import type { Instant } from '@/types/fields';
+import type { Instant, LocalDate } from '@/types/fields';
 import type { PlannedNotification } from '@/types/notification';
 import type { AlarmLog, Ring, SeriousRing } from '@/types/ring';
 import type { Settings } from '@/types/settings';
@@ -13,7 +13,7 @@ import { ringFor } from '../rings/ring';
 import { DAY } from '../time/dates';
 import { followUps, opening, repeat } from './alarm-notifications';
 import { firstPassing } from './first-passing';
-import { openAppNotice, planEndingNotice, restReminder } from './notices';
+import { createRotaCutoffNotice, openAppNotice, planEndingNotice, restReminder } from './notices';
 
 export interface WindowInput {
   now: Instant;
@@ -22,6 +22,7 @@ export interface WindowInput {
   settings: Settings;
   hour12: boolean;
   planEnding: PlanEnding | null;
+  rotaCutoffDate: LocalDate | null;
   phone: { limit: number; loopsSound: boolean };
 }
 
@@ -74,6 +75,7 @@ function* candidates(
   if (nextSerious) yield* [...inFull(asMission(nextSerious)), reminder(nextSerious)];
   yield NOTICE;
   if (input.planEnding) yield planEndingNotice(input.planEnding);
+  if (input.rotaCutoffDate) yield createRotaCutoffNotice(input.rotaCutoffDate, outlook.schedule.zone);
 
   const near = upcoming.filter((alarm) => alarm.at <= now + WINDOW_DAYS * DAY);
   for (const alarm of near) yield firstRing(alarm);

@@ -5,9 +5,7 @@ import type { Instant, LocalDate } from '@/types/fields';
 import { joinWithAnd } from '../lists';
 import { planEnding } from '../premium/entitlement';
 import { type LapseChange, lapseChanges, type PlainAlarm } from '../premium/lapse-changes';
-import { rotaGraceEnd } from '../resolution/rule-book';
-import { rulesOfKind } from '../resolution/rules-of-kind';
-import { lastGraceDate } from '../rota/grace';
+import { getRotaCutoffDate } from '../rota/grace';
 import { daysBetween } from '../time/dates';
 import { formatLongDate, formatMonthDay, formatShortDate, formatTime } from '../time/format';
 import type { Warning, WarningInput } from './warning';
@@ -43,17 +41,6 @@ function listed(changes: LapseChange[], { today, locale }: WarningInput): Warnin
   return { dates, more: changes.length > DATES_LISTED };
 }
 
-/** The last date of the grace period, if it stops a rota that has not reached its own `endDate`. */
-function getRotaCutoffDate({ data, entitlement, zone, today }: WarningInput): LocalDate | null {
-  const graceEnd = rotaGraceEnd(entitlement, zone);
-  if (!graceEnd) return null;
-  const stopsRota = rulesOfKind(data.rules, 'rota').some((rota) => {
-    const hasLaterDates = rota.endDate === null || (rota.endDate > graceEnd && rota.endDate >= today);
-    return hasLaterDates && lastGraceDate(rota, graceEnd) === graceEnd;
-  });
-  return stopsRota ? graceEnd : null;
-}
-
 function describeRotaCutoff(cutoffDate: LocalDate, today: LocalDate): string {
   const date = formatMonthDay(cutoffDate, today);
   return cutoffDate < today ? `Your rota stopped ringing after ${date}.` : `Your rota rings through ${date}.`;
@@ -77,7 +64,7 @@ export function getLapseWarning(input: WarningInput): Warning | null {
   const { today } = input;
   const { premium, lapsedAt } = input.entitlement;
   if (premium || !lapsedAt) return null;
-  const cutoffDate = getRotaCutoffDate(input);
+  const cutoffDate = getRotaCutoffDate(input, today);
   if (input.data.settings.lapseSeen === lapsedAt)
     return cutoffDate ? getRotaWarning(cutoffDate, today) : null;
 
