@@ -7,6 +7,7 @@ import { motionBlock } from '@/domain/serious/motion';
 import { MINUTE } from '@/domain/time/dates';
 import type { Instant } from '@/types/fields';
 import type { PlannedNotification } from '@/types/notification';
+import type { AlarmLog } from '@/types/ring';
 
 import { attempt, succeeds } from './attempt';
 import { Collections } from './collections';
@@ -147,7 +148,17 @@ export function createEngineLoop(
     lookAgainIn(foreground || data.alarms.rings.length > 0 ? wait : null);
   }
 
-  async function bringPhoneInStep(state: EngineState, notices: PlannedNotification[]): Promise<void> {
+  async function saveAlarmLog(changes: Partial<AlarmLog>): Promise<void> {
+    collections.record({ ...collections.data, alarms: { ...collections.data.alarms, ...changes } });
+    await collections.flush();
+  }
+
+  async function saveTriggerIds(triggerIds: string[]): Promise<void> {
+    const savedIds = new Set(collections.data.alarms.triggerIds);
+    if (triggerIds.some((id) => !savedIds.has(id))) await saveAlarmLog({ triggerIds });
+  }
+
+  async function syncDevice(state: EngineState, notices: PlannedNotification[]): Promise<void> {
     status = { ...status, displayedIds: await ringer.follow(state, status.displayedIds, notices) };
     await succeeds(() => afterPublish(state));
 
@@ -157,12 +168,13 @@ export function createEngineLoop(
       coverage: { through: state.today, partial: true, failed: true },
       armed: alarms.armed,
     };
-    const synced = await attempt(() => syncWindow(state, notifier, schedule, () => queued > 1), unplanned);
+    const synced = await attempt(
+      () => syncWindow(state, notifier, schedule, () => queued > 1, saveTriggerIds),
+      unplanned,
+    );
     if (!synced) return;
-    if (JSON.stringify(synced.armed) !== JSON.stringify(alarms.armed)) {
-      collections.record({ ...collections.data, alarms: { ...alarms, armed: synced.armed } });
-      await collections.flush();
-    }
+    if (JSON.stringify(synced.armed) !== JSON.stringify(alarms.armed))
+      await saveAlarmLog({ armed: synced.armed });
     if (JSON.stringify(synced.coverage) !== JSON.stringify(state.coverage))
       store.setState({ coverage: synced.coverage });
   }
@@ -184,7 +196,7 @@ export function createEngineLoop(
         const state = await saveAndPublish(turn);
         setTimer(state);
         resolve(result);
-        await bringPhoneInStep(state, turn.notices);
+        await syncDevice(state, turn.notices);
       };
       tail = tail
         .then(pass)

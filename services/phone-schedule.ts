@@ -38,6 +38,13 @@ export class PhoneSchedule {
     if (ids) this.pending = new Map(ids.map((id) => [id, this.pending.get(id) ?? UNKNOWN_SIGNATURE]));
   }
 
+  /** Counts `ids` against the limit until they are cancelled or the phone lists its triggers. */
+  assumePending(ids: readonly string[]): void {
+    for (const id of ids) {
+      if (!this.pending.has(id)) this.pending.set(id, UNKNOWN_SIGNATURE);
+    }
+  }
+
   /** Whether `id` is pending with a time and content that may differ from the plan's. */
   isOutdated(id: string): boolean {
     return this.pending.get(id) === UNKNOWN_SIGNATURE;
@@ -81,7 +88,7 @@ export class PhoneSchedule {
       // suspended half-way must not leave the phone empty.
       await cancel(obsoleteIds.shift());
       // What could not be cancelled still takes a slot, so the least important make room.
-      const isFull = (): boolean => pendingSignature === undefined && pending.size >= notifier.limit;
+      const isFull = (): boolean => pending.size + (pending.has(id) ? 0 : 1) > notifier.limit;
       while (isFull() && (obsoleteIds.length > 0 || last > rank))
         await cancel(obsoleteIds.shift() ?? plan[last--]?.id);
       if (isFull()) continue;

@@ -49,6 +49,7 @@ export async function syncWindow(
   phone: Pick<Notifier, 'limit' | 'loopsSound'>,
   schedule: PhoneSchedule,
   shouldYield: () => boolean,
+  saveTriggerIds: (ids: string[]) => Promise<void>,
 ): Promise<SyncResult | null> {
   const { now, outlook, access, zone } = state;
   const { settings, alarms: log } = state.data;
@@ -62,6 +63,10 @@ export async function syncWindow(
     planEnding: planEnding(state.entitlement, zone),
     rotaCutoffDate: getRotaCutoffDate(state, state.today),
   });
+
+  if (!schedule.known) schedule.assumePending(log.triggerIds);
+  // Saved before the triggers are created, so that a kill cannot leave one unrecorded.
+  await saveTriggerIds([...new Set([...schedule.pending.keys(), ...notifications.map(({ id }) => id)])]);
 
   const failures = await schedule.apply({
     plan: notifications,

@@ -65,6 +65,8 @@ export const AlarmLogSchema = v.object({
   rings: v.optional(v.array(RingSchema), () => []),
   /** The first rings and reminders that the phone held, to tell later what a closed app delivered. */
   armed: v.optional(v.array(ArmedSchema), () => []),
+  /** A superset of the phone's pending notification ids, for when the phone fails to list them. */
+  triggerIds: v.optional(v.array(IdSchema), () => []),
   /** Ids of the latest reminders delivered, so travel cannot repeat one. */
   reminded: v.optional(v.array(IdSchema), () => []),
   /** Read only while the keychain cannot be. */

@@ -114,7 +114,7 @@ describe.each(PLATFORMS)('on %s', (platform) => {
   test("suspended early in moving every alarm, it has already moved tomorrow's and lost no later one", async () => {
     const phone = await install({ platform });
     const held = phone.pending().length;
-    phone.faults.killAt(30, 'after');
+    phone.faults.killAt(31, 'after');
     await phone.edit(saveRule({ ...DAILY, time: '05:00' }));
     expect(phone.status().app).toBe('closed');
     expect(phone.pending().length).toBeGreaterThanOrEqual(held - 1);

@@ -118,6 +118,26 @@ describe.each([
     expect(phone.pending()).toEqual([]);
   });
 
+  test('stays within the limit after a cold start at which the triggers cannot be listed', async () => {
+    const phone = await install({ platform });
+    await phone.kill();
+    phone.faults.fail('notifier.pendingIds');
+    await phone.open();
+    await phone.edit(saveRule({ ...DAILY, time: '07:00' }));
+    expect(phone.log().overflows).toBe(0);
+    expect(phone.pendingAt('ring')[0]).toBe(march(2, '07:00'));
+  });
+
+  test('stays within the limit when a kill interrupts an update and the triggers cannot be listed', async () => {
+    const phone = await install({ platform });
+    phone.faults.killAt(40, 'after');
+    await phone.edit(saveRule({ ...DAILY, time: '07:00' }));
+    phone.faults.fail('notifier.pendingIds');
+    await phone.open();
+    expect(phone.log().overflows).toBe(0);
+    expect(phone.pending().filter(({ id }) => id.includes('T06:30'))).toEqual([]);
+  });
+
   test('finds a slot for a snooze when its follow-ups cannot be cancelled', async () => {
     const phone = await install({ platform });
     await phone.advanceTo(march(2, '06:30'));
