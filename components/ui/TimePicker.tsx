@@ -9,7 +9,7 @@ import { TextField } from '@/components/ui/TextField';
 import { TimeDial } from '@/components/ui/TimeDial';
 import { TimeReadout, type TimeUnit } from '@/components/ui/TimeReadout';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/scales';
-import { parsePickerTime } from '@/domain/rules/picker-time';
+import { getPickerHint, parsePickerTime } from '@/domain/rules/picker-time';
 import { minutesOf, timeOf } from '@/domain/time/dates';
 import { formatTime } from '@/domain/time/format';
 import { makeStyles } from '@/hooks/theme-provider';
@@ -117,7 +117,7 @@ export function TimePicker({
               value={typing.text ?? ''}
               onChangeText={changeText}
               error={error}
-              hint={hour12 ? 'Like 630 or 6:30 pm' : 'Like 630 or 18:30'}
+              hint={getPickerHint(typing.before, hour12)}
               autoFocus
               placeholder={typed ? undefined : formatTime(value, hour12)}
               autoCapitalize="none"

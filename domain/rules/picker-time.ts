@@ -16,3 +16,9 @@ export function parsePickerTime(text: string, previousTime: LocalTime, hour12: b
     keepsPeriod && previousTime < '01:00' && 'time' in parsed && parsed.time.startsWith('12:');
   return isMidnightHour ? parseTime(`${text} am`) : parsed;
 }
+
+/** Examples for the picker's text field. They state how `parsePickerTime` reads a time without a period. */
+export function getPickerHint(previousTime: LocalTime, hour12: boolean): string {
+  if (!hour12) return 'Like 630 or 18:30';
+  return previousTime >= '12:00' ? '630 means 6:30 PM. Add am for the morning.' : 'Like 630 or 6:30 pm';
+}

@@ -1,4 +1,4 @@
-import { parsePickerTime } from '@/domain/rules/picker-time';
+import { getPickerHint, parsePickerTime } from '@/domain/rules/picker-time';
 
 describe('on a 12-hour clock', () => {
   test.each([
@@ -26,4 +26,12 @@ describe('on a 12-hour clock', () => {
 
 test('on a 24-hour clock the previous time has no effect', () => {
   expect(parsePickerTime('930', '18:30', false)).toEqual({ time: '09:30' });
+});
+
+test.each([
+  ['06:30', true, 'Like 630 or 6:30 pm'],
+  ['17:00', true, '630 means 6:30 PM. Add am for the morning.'],
+  ['17:00', false, 'Like 630 or 18:30'],
+])('the hint over %s with hour12 %s is "%s"', (previousTime, hour12, expectedHint) => {
+  expect(getPickerHint(previousTime, hour12)).toBe(expectedHint);
 });
