@@ -52,7 +52,7 @@ function getRotaWarning(cutoffDate: LocalDate, today: LocalDate): Warning | null
   const hasStopped = cutoffDate < today;
   return {
     topic: 'rotaGrace',
-    level: hasStopped ? 'error' : 'warning',
+    level: 'warning',
     title: `Your rota ${hasStopped ? 'stopped' : 'stops'} ringing after ${formatShortDate(cutoffDate, today)}`,
     text: `Renew Premium to ${hasStopped ? 'get it back' : 'keep it'}, or set weekday rules for your shifts.`,
     remedy: 'renew',

@@ -154,10 +154,18 @@ describe('Premium', () => {
         const phone = await installLapsedRota();
         await dismissLapse(phone);
         expect(warningsOn(phone, { today })).toMatchObject([
-          { level: 'error', title: 'Your rota stopped ringing after Mon, Mar 15', remedy: 'renew' },
+          { level: 'warning', title: 'Your rota stopped ringing after Mon, Mar 15', remedy: 'renew' },
         ]);
       },
     );
+
+    test('a stopped rota does not hide denied notifications', async () => {
+      const phone = await installLapsedRota();
+      await dismissLapse(phone);
+      await phone.setPermission('notifications', false);
+      const topics = warningsOn(phone, { today: '2027-03-16' }).map(({ topic }) => topic);
+      expect(topics).toEqual(['notifications', 'rotaGrace']);
+    });
 
     test('the warning expires after 14 days', async () => {
       const phone = await installLapsedRota();
