@@ -31,7 +31,7 @@ export function RulesScreen(): ReactElement {
   const unused = OTHER_KINDS.filter((kind) => !used.includes(kind));
   const lapsedKind = !premium && used.find(needsPremium);
   // The strip shows only weekday rules, so it would read OFF on every day of a working rota.
-  const hasRotaWithoutWeekdays = premium && used.includes('rota') && !used.includes('weekday');
+  const hasRotaWithoutWeekdays = premium && onRota && !used.includes('weekday');
 
   return (
     <Screen title="Rules" add={{ label: 'Add rule', onPress: () => add('weekday') }}>

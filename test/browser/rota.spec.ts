@@ -216,6 +216,12 @@ test('Rules hides the week strip when there is a rota and no weekday rule', asyn
   await expect(page.getByRole('group', { name: 'Your week' })).toHaveCount(0);
 });
 
+test('Rules shows the week strip until a rota has started', async ({ page, phone }) => {
+  await phone.install({ ...PREMIUM, rules: [rotaRule('2027-04-01', 'DDNNOOOO')] });
+  await button(page, /^Rules$/).click();
+  await expect(page.getByRole('group', { name: 'Your week' })).toBeVisible();
+});
+
 test('a rota that runs into a later one offers to end before it', async ({ page, phone }) => {
   await phone.install({ ...PREMIUM, rules: [rotaRule('2027-03-06', 'NNNNOOOO')] });
   await anotherRota(page, '24/48');
