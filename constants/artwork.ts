@@ -14,7 +14,7 @@ export interface Point {
 }
 
 /** The area that a drawing covers: its SVG view box. */
-export interface Box extends Point {
+interface Box extends Point {
   width: number;
   height: number;
 }

@@ -38,7 +38,7 @@ export interface RuleDraft {
 /** The Rule Editor's unsaved state. The alarm carries over from kind to kind, while each kind keeps its own days. */
 export function useRuleDraft(subject: RuleSubject): RuleDraft {
   const { store } = useEngine();
-  const holder = useEngineState(({ data }) =>
+  const ownerRule = useEngineState(({ data }) =>
     subject.mode === 'oneDay' ? weekdayHolder(data.rules, subject.weekday) : undefined,
   );
   const workedHolidays = useEngineState((state) => state.data.workedHolidays);
@@ -63,10 +63,10 @@ export function useRuleDraft(subject: RuleSubject): RuleDraft {
     if (subject.mode !== 'oneDay') return { rule, dirty, edit: together(saveRule(rule), ...holidayEdits) };
 
     // A day that was not changed stays in its rule.
-    return holder && ringAlike(rule, holder)
-      ? { rule: { ...rule, id: holder.id }, dirty, edit: saveRule(holder) }
+    return ownerRule && ringAlike(rule, ownerRule)
+      ? { rule: { ...rule, id: ownerRule.id }, dirty, edit: saveRule(ownerRule) }
       : { rule, dirty, edit: saveWeekdayAlone(rule) };
-  }, [subject, start, days, alarm, ticks, holder, workedHolidays]);
+  }, [subject, start, days, alarm, ticks, ownerRule, workedHolidays]);
 
   return {
     ...outcome,

@@ -3,7 +3,7 @@ import type { AlarmSound, PlannedNotification } from '@/types/notification';
 import { attempt, succeeds } from './attempt';
 import type { Clock, Notifier } from './device';
 
-export interface ScheduleRequest {
+interface ScheduleRequest {
   /** Most important first. */
   plan: PlannedNotification[];
   sound: AlarmSound;

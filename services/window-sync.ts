@@ -38,7 +38,7 @@ function protector(state: EngineState): (id: string) => boolean {
     arriving.includes(id) || (unreadable.length > 0 && !hasFired(readNotificationId(id)?.ringId));
 }
 
-export interface SyncResult {
+interface SyncResult {
   coverage: Coverage;
   armed: Armed[];
 }

@@ -34,5 +34,4 @@ export const TimeOffSchema = v.object({
 
 export type DateOverride = v.InferOutput<typeof DateOverrideSchema>;
 export type ExtraAlarm = v.InferOutput<typeof ExtraAlarmSchema>;
-export type SeriousDate = v.InferOutput<typeof SeriousDateSchema>;
 export type TimeOff = v.InferOutput<typeof TimeOffSchema>;

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Paw } from '@/components/art/Paw';
+import { MARK_SIZE } from '@/components/month/cell-look';
 import { ShiftMark } from '@/components/month/ShiftMark';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -17,7 +18,7 @@ import type { LocalMonth } from '@/types/fields';
 export function Legend({ month }: { month: LocalMonth }): ReactElement {
   const styles = useStyles();
   const premium = useIsPremium();
-  const { hollowPaw, timeOff, shifts } = getLegendMarks(useOutlook(), month);
+  const { hasHollowPaw, hasTimeOff, shifts } = getLegendMarks(useOutlook(), month);
 
   return (
     <View aria-hidden testID="legend" style={styles.legend}>
@@ -26,18 +27,18 @@ export function Legend({ month }: { month: LocalMonth }): ReactElement {
           <ShiftMark code={shift.code} color={shiftColorName(shift)} />
         </Entry>
       ))}
-      {timeOff && (
+      {hasTimeOff && (
         <Entry label="Time off">
-          <Icon icon={TreePalm} size={13} tone="muted" />
+          <Icon icon={TreePalm} size={MARK_SIZE} tone="muted" />
         </Entry>
       )}
       <View style={styles.group}>
         <Entry label="Serious">
-          <Paw size={13} />
+          <Paw size={MARK_SIZE} />
         </Entry>
-        {hollowPaw && (
+        {hasHollowPaw && (
           <Entry label="Rings as regular">
-            <Paw size={13} hollow />
+            <Paw size={MARK_SIZE} hollow />
           </Entry>
         )}
         <Entry label="Holiday">
@@ -85,7 +86,7 @@ const useStyles = makeStyles((colors) => ({
   group: { ...WRAPPING_ROW, flexShrink: 1 },
   entry: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, maxWidth: '100%' },
   label: { flexShrink: 1 },
-  swatch: { width: 13, height: 13, borderRadius: 4 },
+  swatch: { width: MARK_SIZE, height: MARK_SIZE, borderRadius: 4 },
   holiday: { backgroundColor: colors.holidayContainer },
   override: { borderWidth: 1.5, borderColor: colors.primary },
 }));

@@ -40,7 +40,7 @@ export function MonthPager({ page, position, width, swiping, pan }: Pager): Reac
   const minHeight = weeks * TOUCH_TARGET * cellScale * clamp(fontScale, 1, CELL_TEXT_SCALE);
   const maxHeight = MAX_MONTH_HEIGHT * cellScale;
 
-  // The neighbours follow in the background: after the first paint or a turn of the page.
+  // Adjacent months are deferred until after the first paint or a change of `page`.
   const middle = useDeferredValue<number | null>(page, null);
   const pages = new Set(middle === null ? [page] : [middle - 1, middle, middle + 1, page]);
 

@@ -20,7 +20,7 @@ const PREMIUM_HINT = 'Needs Premium';
 export function DayActions({ day: { date, winner } }: { day: ResolvedDay }): ReactElement {
   const gate = usePremiumGate();
   const premium = useIsPremium();
-  const lock = !premium && <PremiumBadge />;
+  const premiumBadge = !premium && <PremiumBadge />;
   const [reverting, setReverting] = useState(false);
 
   return (
@@ -32,7 +32,7 @@ export function DayActions({ day: { date, winner } }: { day: ResolvedDay }): Rea
           title="Override this day"
           subtitle="Another time, or OFF"
           accessibilityHint={premium ? 'Sets another time, or OFF' : PREMIUM_HINT}
-          badge={lock}
+          badge={premiumBadge}
           onPress={() => gate('override', () => router.navigate(overrideLink(date)))}
         />
         {winner?.source.kind === 'override' && (
@@ -45,7 +45,7 @@ export function DayActions({ day: { date, winner } }: { day: ResolvedDay }): Rea
           title="Add extra alarm"
           subtitle="A nap or a second shift"
           accessibilityHint={premium ? 'For a nap or a second shift' : PREMIUM_HINT}
-          badge={lock}
+          badge={premiumBadge}
           onPress={() =>
             gate('extra', () => router.navigate({ pathname: '/extra/[id]', params: { id: 'new', date } }))
           }

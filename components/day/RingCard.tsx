@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import type { RecordedEntry } from '@/domain/day/entries';
 import { alarmNotes, sourceLine } from '@/domain/day/explain';
-import { fallbackNote, describeRing } from '@/domain/day/ring-story';
+import { describeFallback, describeRing } from '@/domain/day/ring-story';
 import { undoSkip } from '@/domain/rings/actions';
 import { useEngine, useEngineState } from '@/hooks/engine-provider';
 import { useLocale, useOutlook } from '@/hooks/use-app-state';
@@ -25,7 +25,7 @@ export function RingCard({ entry, past }: { entry: RecordedEntry; past: boolean 
       time={ring.time}
       source={plan?.source}
       caption={plan ? sourceLine(plan.source) : ring.label}
-      notes={[fallbackNote(ring), ...(plan ? alarmNotes(plan, day(ring.date), zone, hour12) : [])]}
+      notes={[describeFallback(ring), ...(plan ? alarmNotes(plan, day(ring.date), zone, hour12) : [])]}
       badge={ring.mission && <SeriousBadge />}
       link={plan && !past ? sourceEditorLink(plan.source) : undefined}
       trailing={

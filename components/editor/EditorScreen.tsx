@@ -85,11 +85,11 @@ export function EditorScreen({
     else void submit(edit);
   }
 
-  const tried = useEngineState(
+  const isAttemptCurrent = useEngineState(
     ({ outlook }) => attempt?.edit === edit && attempt.schedule === outlook.schedule,
   );
-  const refusal = tried && !inputError ? attempt?.refusal : null;
-  const problem = tried ? (inputError ?? refusal?.message) : undefined;
+  const refusal = isAttemptCurrent && !inputError ? attempt?.refusal : null;
+  const problem = isAttemptCurrent ? (inputError ?? refusal?.message) : undefined;
 
   return (
     <Screen

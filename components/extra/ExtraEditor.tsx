@@ -37,7 +37,7 @@ export function ExtraEditor({ initial, isNew }: { initial: ExtraAlarm; isNew: bo
 
   const draft = useMemo(() => (weekly ? { ...form, date: null } : { ...form, weekdays: [] }), [form, weekly]);
   const edit = useMemo(() => saveExtra(draft), [draft]);
-  const tooLong = getLabelError(form.label, 'label');
+  const labelError = getLabelError(form.label, 'label');
 
   return (
     <EditorScreen
@@ -45,14 +45,14 @@ export function ExtraEditor({ initial, isNew }: { initial: ExtraAlarm; isNew: bo
       feature="extra"
       edit={edit}
       dirty={JSON.stringify(draft) !== JSON.stringify(initial)}
-      inputError={timeError ?? tooLong}
+      inputError={timeError ?? labelError}
       remove={isNew ? undefined : { ...createExtraRemoval(initial), label: 'Delete extra alarm' }}
     >
       <TextField
         label="Label"
         placeholder="Nap, medicine, second shift"
         value={form.label}
-        error={tooLong}
+        error={labelError}
         enterKeyHint="done"
         onChangeText={(label) => change({ label })}
       />

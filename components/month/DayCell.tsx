@@ -1,10 +1,16 @@
 import TreePalm from 'lucide-react-native/icons/tree-palm';
-import memoizeOne from 'memoize-one';
+import { memoizeOne } from 'memoize-one';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { Paw } from '@/components/art/Paw';
-import { CELL_TEXT_SCALE, cellLook, isGoingToRing, largestTimeSize } from '@/components/month/cell-look';
+import {
+  CELL_TEXT_SCALE,
+  cellLook,
+  isGoingToRing,
+  largestTimeSize,
+  MARK_SIZE,
+} from '@/components/month/cell-look';
 import { ShiftMark } from '@/components/month/ShiftMark';
 import { Touchable } from '@/components/ui/Touchable';
 import { FONTS, RADIUS } from '@/constants/scales';
@@ -12,8 +18,6 @@ import type { DaySummary } from '@/domain/calendar/day-summary';
 import { dayOfMonth } from '@/domain/time/dates';
 import { useTheme } from '@/hooks/theme-provider';
 import type { LocalDate } from '@/types/fields';
-
-const MARK_SIZE = 13;
 
 interface DayCellProps extends DaySummary {
   narrow: boolean;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
+import { MARK_SIZE } from '@/components/month/cell-look';
 import { SHIFT_COLORS, type ShiftColorName } from '@/constants/colors';
 import { FONTS } from '@/constants/scales';
 import { useTheme } from '@/hooks/theme-provider';
@@ -9,7 +10,7 @@ interface ShiftMarkProps {
   code: string;
   color: ShiftColorName;
   quiet?: boolean;
-  /** Multiplies the default size of 13 pt. */
+  /** Multiplies `MARK_SIZE`. */
   scale?: number;
 }
 
@@ -17,7 +18,7 @@ interface ShiftMarkProps {
 export function ShiftMark({ code, color: name, quiet = false, scale = 1 }: ShiftMarkProps): ReactElement {
   const { color, container } = SHIFT_COLORS[name][useTheme().scheme];
   const look = quiet ? { color, backgroundColor: container } : { color: container, backgroundColor: color };
-  const dimensions = { width: 13 * scale, lineHeight: 13 * scale, fontSize: 10 * scale };
+  const dimensions = { width: MARK_SIZE * scale, lineHeight: MARK_SIZE * scale, fontSize: 10 * scale };
   return (
     <Text allowFontScaling={false} style={[styles.mark, dimensions, look]}>
       {code}

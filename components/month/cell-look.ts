@@ -4,6 +4,9 @@ import type { DaySummary } from '@/domain/calendar/day-summary';
 /** Seven columns leave little room for the phone's text size. Day Detail has the same facts at full size. */
 export const CELL_TEXT_SCALE = 1.25;
 
+/** The size of a cell's paw, palm and shift marks, in points. */
+export const MARK_SIZE = 13;
+
 interface CellLook {
   ground: string | undefined;
   day: string;

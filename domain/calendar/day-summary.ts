@@ -84,12 +84,12 @@ export function summarizeDay(
 export function getLegendMarks(
   outlook: Outlook,
   month: LocalMonth,
-): { hollowPaw: boolean; timeOff: boolean; shifts: Shift[] } {
+): { hasHollowPaw: boolean; hasTimeOff: boolean; shifts: Shift[] } {
   const days = datesIn(month).map(outlook.schedule.day);
   const shifts = new Set(days.flatMap((day) => shiftFrom(day.winner?.source) ?? []));
   return {
-    hollowPaw: days.some((day) => pawOn(outlook, day) === 'hollow'),
-    timeOff: days.some((day) => day.winner?.source.kind === 'timeOff'),
+    hasHollowPaw: days.some((day) => pawOn(outlook, day) === 'hollow'),
+    hasTimeOff: days.some((day) => day.winner?.source.kind === 'timeOff'),
     shifts: [...shifts].sort((a, b) => a.time.localeCompare(b.time)),
   };
 }

@@ -40,6 +40,7 @@ export function describeRing(ring: Ring, zone: Zone, hour12: boolean): string {
   }
 }
 
-export function fallbackNote({ fallback }: Ring): string | null {
-  return fallback && `It rang as a regular alarm, because ${FALLBACK_CAUSES[fallback]}.`;
+export function describeFallback({ fallback, sounded }: Ring): string | null {
+  const verb = sounded === 'yes' ? 'rang as' : 'was';
+  return fallback && `It ${verb} a regular alarm, because ${FALLBACK_CAUSES[fallback]}.`;
 }

@@ -15,7 +15,7 @@ import { followUps, opening, repeat } from './alarm-notifications';
 import { firstPassing } from './first-passing';
 import { createRotaCutoffNotice, openAppNotice, planEndingNotice, restReminder } from './notices';
 
-export interface WindowInput {
+interface WindowInput {
   now: Instant;
   outlook: Outlook;
   log: Pick<AlarmLog, 'rings' | 'reminded'>;
@@ -26,7 +26,7 @@ export interface WindowInput {
   phone: { limit: number; loopsSound: boolean };
 }
 
-export interface WindowPlan {
+interface WindowPlan {
   /** Most important first, and never more than the phone's limit. */
   notifications: PlannedNotification[];
   /** The coming alarms, soonest first, reaching past the last that got a slot. */

@@ -30,7 +30,7 @@ export function createSchedule(input: ScheduleInput): Schedule {
   return { zone: input.zone, day };
 }
 
-export interface DaySearch {
+interface DaySearch {
   from: LocalDate;
   /** How many days to look through. */
   within: number;

@@ -15,7 +15,7 @@ import { newRing, RING_LENGTH, ringFor } from './ring';
 export interface Fire {
   ring: Ring;
   /** Whether the user set the alarm as Serious. */
-  setAsSerious: boolean;
+  isConfiguredSerious: boolean;
   /** False if the phone has already delivered it as a regular alarm. */
   canStartMission: boolean;
 }
@@ -73,7 +73,7 @@ export function findFires(log: AlarmLog, moment: Moment): Fire[] {
     const canStartMission = over || moment.incomplete ? (armed?.serious ?? (repeated || !over)) : true;
     return {
       ring: { ...ring, sounded, soundsAt: startsLate ? now : dueAt },
-      setAsSerious: alarm.serious,
+      isConfiguredSerious: alarm.serious,
       canStartMission,
     };
   }
@@ -99,7 +99,11 @@ export function findFires(log: AlarmLog, moment: Moment): Fire[] {
       ? ringFor(schedule, alarm)
       : newRing({ ...shown, id: shown.ringId, label: 'Alarm' }, now - late, defaultSnooze(moment.settings));
     return [
-      { ring: { ...ring, sounded: 'yes', soundsAt: now }, setAsSerious: false, canStartMission: false },
+      {
+        ring: { ...ring, sounded: 'yes', soundsAt: now },
+        isConfiguredSerious: false,
+        canStartMission: false,
+      },
     ];
   }
 

@@ -41,10 +41,10 @@ function isAudible({ foreground, notificationsAllowed }: Moment): boolean {
 }
 
 function startRing(records: RingRecords, fire: Fire, moment: Moment): RingRecords {
-  const { ring, setAsSerious, canStartMission } = fire;
+  const { ring, isConfiguredSerious, canStartMission } = fire;
   const ringing: Ring = { ...ring, state: 'ringing' };
   const tooLate = ring.sounded === 'no' && moment.now >= ringDeadline(ring);
-  if (!setAsSerious || tooLate) return putRing(records, ringing);
+  if (!isConfiguredSerious || tooLate) return putRing(records, ringing);
   if (moment.motionBlock) return putRing(records, asRegular(ring, moment.motionBlock, ring.soundsAt));
   if (!canCharge(records.uses, ring.date, moment.premium))
     return putRing(records, asRegular(ring, 'noUses', ring.soundsAt));

@@ -2,13 +2,14 @@ import { LAST_WEEK, type Rule, type SimpleRule } from '@/types/rule';
 
 import { describeWeekdays } from '../describe';
 import { rulesOfKind } from '../resolution/rules-of-kind';
+import { weekdayHolder } from './draft';
 
 const FIFTH_WEEK = 5;
 
 export function getOneDayHint({ weekdays }: SimpleRule, rules: readonly Rule[]): string | null {
-  const ownerRule = rulesOfKind(rules, 'weekday').find((rule) =>
-    weekdays.every((day) => rule.weekdays.includes(day)),
-  );
+  const [weekday] = weekdays;
+  if (weekday === undefined) return null;
+  const ownerRule = weekdayHolder(rules, weekday);
   return ownerRule && ownerRule.weekdays.length > 1
     ? `A change gives ${describeWeekdays(weekdays)} its own rule. The rest of ${describeWeekdays(ownerRule.weekdays)} stays as it is.`
     : null;

@@ -2,7 +2,7 @@ import { dayEntries, lapsedEntries } from '@/domain/day/entries';
 import { alarmNotes, workedHolidayNote } from '@/domain/day/explain';
 import { createExtra } from '@/domain/day/extra-draft';
 import { overrideDraft } from '@/domain/day/override-draft';
-import { fallbackNote, describeRing } from '@/domain/day/ring-story';
+import { describeFallback, describeRing } from '@/domain/day/ring-story';
 import { getLabelError } from '@/domain/edits/label-error';
 import { withNewMission } from '@/domain/rings/mission';
 import { ringFor } from '@/domain/rings/ring';
@@ -40,8 +40,14 @@ describe("a ring's story", () => {
   });
 
   test('says why a Serious alarm rang as regular', () => {
-    expect(fallbackNote(RING)).toBeNull();
-    expect(fallbackNote({ ...RING, fallback: 'denied' })).toContain('motion access was off');
+    expect(describeFallback(RING)).toBeNull();
+    expect(describeFallback({ ...RING, fallback: 'denied' })).toContain('motion access was off');
+  });
+
+  test('does not claim that an unconfirmed fallback rang', () => {
+    expect(describeFallback({ ...RING, fallback: 'noUses', sounded: 'assumed' })).toBe(
+      'It was a regular alarm, because no Serious use was left.',
+    );
   });
 });
 

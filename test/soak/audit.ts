@@ -24,10 +24,10 @@ export interface Step {
 function findAppRing(screen: EngineState | undefined, alarmId: string) {
   if (!screen) return undefined;
   const { data, foreground, now } = screen;
-  const underWay = data.alarms.rings.find(
+  const activeRing = data.alarms.rings.find(
     ({ id, mission }) => id === alarmId || mission?.joined.includes(alarmId),
   );
-  if (underWay || !foreground) return underWay;
+  if (activeRing || !foreground) return activeRing;
   return data.history.find(({ id, end }) => id === alarmId && end?.outcome === 'stopped' && end.at === now);
 }
 
@@ -114,7 +114,7 @@ export class Audit {
       const gap = seen.allowed ? this.window.whyNotHeld({ ...alarm, kind: 'ring' }) : 'notifications';
       if (gap === 'slots' && !this.window.isBeyondWindow(alarm.id) && !this.doubts.fault)
         fail(`Lost within the scheduled window: ${alarm.id}`);
-      if (!ran && !this.model.platform.wakesApp) this.doubts.recordUnwatched(alarm, seen);
+      if (!ran && !this.model.platform.wakesApp) this.doubts.recordUnobservedAlarm(alarm, seen);
       this.owed.push({ alarm, cause: jump ?? gap });
     }
 

@@ -23,7 +23,7 @@ export class Doubts {
   upsets: Cause[] = [];
   lastScreen?: EngineState;
   /** Due on a closed iPhone. Its app will judge them later, by the permissions and traces that it finds. */
-  private unwatched: DueAlarm[] = [];
+  private unobservedAlarms: DueAlarm[] = [];
 
   constructor(private readonly rings: Rings) {}
 
@@ -35,10 +35,10 @@ export class Doubts {
     for (const cause of [event, seen.trouble]) if (cause) this.upsets.push(cause);
     if (seen.unsaved || (movesTime(event) && seen.screens.length === 0)) this.add(this.underWay);
     const readFailed = seen.struck.some(({ call, killed }) => !killed && EVIDENCE_CALLS.includes(call));
-    if (readFailed || event === 'motion') this.add(this.unwatched.map(({ id }) => id));
+    if (readFailed || event === 'motion') this.add(this.unobservedAlarms.map(({ id }) => id));
     if (event !== 'clock') return;
     // It cannot tell how much time passed before the clock moved, nor whether that clock was right.
-    this.add(this.unwatched.filter(({ at }) => at + MISSION_LENGTH > seen.now).map(({ id }) => id));
+    this.add(this.unobservedAlarms.filter(({ at }) => at + MISSION_LENGTH > seen.now).map(({ id }) => id));
     const believedUnderWay = this.lastScreen!.data.alarms.rings.map(({ id }) => id);
     this.add(believedUnderWay.filter((id) => !this.underWay.includes(id)));
     // Today's reminder is included, because travel west can bring yesterday evening back.
@@ -51,15 +51,15 @@ export class Doubts {
   }
 
   /** A delivered notification is proof whatever the clock did, unless the app's record of its triggers is stale. */
-  recordUnwatched(alarm: DueAlarm, { delivered }: Seen) {
-    this.unwatched.push(alarm);
+  recordUnobservedAlarm(alarm: DueAlarm, { delivered }: Seen) {
+    this.unobservedAlarms.push(alarm);
     const isProven = delivered.some(({ id }) => id === alarm.id) && this.upsets.every(movesTime);
     if (!isProven) this.addIfUpset(alarm.id);
   }
 
   /** Its first ring was not heard, but a follow-up or a repeat was. */
   echoed(id: string) {
-    if (this.unwatched.some((alarm) => alarm.id === id)) this.ids.add(id);
+    if (this.unobservedAlarms.some((alarm) => alarm.id === id)) this.ids.add(id);
   }
 
   addIfUpset(id: string) {
@@ -74,7 +74,7 @@ export class Doubts {
 
   clearUpsets() {
     this.upsets = [];
-    this.unwatched = [];
+    this.unobservedAlarms = [];
   }
 
   private get underWay() {

@@ -9,7 +9,7 @@ import type { Cause } from './tally';
 /** So many first rings fit beside everything that outranks them, on either platform. */
 const ALWAYS_FIT = 12;
 
-const nameOf = ({ id, kind, at }: Sound) => `${id} ${kind} ${at / SECOND}`;
+const formatTriggerKey = ({ id, kind, at }: Sound) => `${id} ${kind} ${at / SECOND}`;
 
 /** Compares what the phone holds with what is due, and keeps the reason for each thing that it lacks. */
 export class WindowAudit {
@@ -22,7 +22,7 @@ export class WindowAudit {
   constructor(private readonly model: Model) {}
 
   whyNotHeld(sound: Sound): Cause | null {
-    return this.gaps.get(nameOf(sound)) ?? null;
+    return this.gaps.get(formatTriggerKey(sound)) ?? null;
   }
 
   /** Ids begin with the local date and time, so they compare in ringing order. */
@@ -39,8 +39,8 @@ export class WindowAudit {
     const essentials = this.model.essentials(coming, seen.now);
     const firsts = coming.map(firstSound);
     const reminders = coming.flatMap((ring) => this.model.reminders(ring)).filter(({ at }) => at > seen.now);
-    const held = new Set(seen.held.map(nameOf));
-    const isHeld = (sound: Sound) => held.has(nameOf(sound));
+    const held = new Set(seen.held.map(formatTriggerKey));
+    const isHeld = (sound: Sound) => held.has(formatTriggerKey(sound));
     if (seen.calm) this.firstUnscheduledId = firsts.find((sound) => !isHeld(sound))?.id;
     if (seen.calm && seen.exact) {
       this.checkNothingElse(coming, reminders, seen);
@@ -50,13 +50,16 @@ export class WindowAudit {
     const dropped = firsts
       .slice(0, ALWAYS_FIT)
       .find(
-        (sound) => sound.at < seen.now + WINDOW && !isHeld(sound) && this.gaps.get(nameOf(sound)) === null,
+        (sound) =>
+          sound.at < seen.now + WINDOW && !isHeld(sound) && this.gaps.get(formatTriggerKey(sound)) === null,
       );
     if (dropped && !event) fail(`Cancelled while still due: ${describeSound(dropped)}`);
 
     const cause = !seen.exact ? 'exactAlarms' : seen.calm ? 'slots' : (seen.trouble ?? event ?? 'slots');
     const earlier = seen.calm ? undefined : this.gaps;
-    const sounds = new Map([...essentials, ...firsts, ...reminders].map((sound) => [nameOf(sound), sound]));
+    const sounds = new Map(
+      [...essentials, ...firsts, ...reminders].map((sound) => [formatTriggerKey(sound), sound]),
+    );
     this.expected = [...sounds.values()];
     this.gaps = new Map(
       [...sounds.keys()].map((name) => [name, held.has(name) ? null : (earlier?.get(name) ?? cause)]),
@@ -90,9 +93,9 @@ function checkOrderOfSlots(
   if (!seen.arriving && !seen.held.some(({ kind, at }) => kind === 'notice' && at <= leftOut.at))
     fail(`Left out with no notice: ${describeSound(leftOut)}`);
 
-  const needed = new Set(essentials.map(nameOf));
+  const needed = new Set(essentials.map(formatTriggerKey));
   const ranksLower = ({ kind, at }: Sound) =>
     kind === 'ring' ? at > leftOut.at : kind !== 'notice' && leftOut.at <= seen.now + WINDOW;
-  const usurper = seen.held.find((sound) => ranksLower(sound) && !needed.has(nameOf(sound)));
+  const usurper = seen.held.find((sound) => ranksLower(sound) && !needed.has(formatTriggerKey(sound)));
   if (usurper) fail(`Left out: ${describeSound(leftOut)}, in favour of ${describeSound(usurper)}`);
 }

@@ -70,8 +70,8 @@ describe('a cell', () => {
     const setup = { premium: false, rules: [{ ...WORK, serious: true }], seriousDates };
     const paws = ['06', '07', '09'].map((day) => summaryOf(`2027-01-${day}`, setup).paw);
     expect(paws).toEqual(['solid', 'hollow', null]);
-    expect(getLegendMarks(outlookFor(setup), '2027-01').hollowPaw).toBe(true);
-    expect(getLegendMarks(outlookFor({ ...setup, premium: true }), '2027-01').hollowPaw).toBe(false);
+    expect(getLegendMarks(outlookFor(setup), '2027-01').hasHollowPaw).toBe(true);
+    expect(getLegendMarks(outlookFor({ ...setup, premium: true }), '2027-01').hasHollowPaw).toBe(false);
   });
 
   test('names its shift, unless time off outranks it', () => {

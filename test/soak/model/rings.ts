@@ -4,7 +4,7 @@ import { HOUR, MINUTE } from './time';
 
 export const RING_LENGTH = 10 * MINUTE;
 export const MISSION_LENGTH = 2 * HOUR;
-export const REPEATS = 10;
+const REPEATS = 10;
 
 interface Mission {
   goal: number;
