@@ -111,11 +111,15 @@ export function createEngineLoop(
     return { snapshot: snapshotAt(moment.now), moment, collections, vault, notices, extraState: {} };
   }
 
+  function recordAlarmLog(changes: Partial<AlarmLog>): void {
+    collections.record({ ...collections.data, alarms: { ...collections.data.alarms, ...changes } });
+  }
+
   async function saveAndPublish({ moment, extraState }: Turn): Promise<EngineState> {
     const { alarms } = collections.data;
     const { premium, lapsedAt } = vault.current(alarms.plannedWith);
     if (premium !== alarms.plannedWith.premium || lapsedAt !== alarms.plannedWith.lapsedAt) {
-      collections.record({ ...collections.data, alarms: { ...alarms, plannedWith: { premium, lapsedAt } } });
+      recordAlarmLog({ plannedWith: { premium, lapsedAt } });
     }
     await collections.flush();
     await vault.flush();
@@ -149,7 +153,7 @@ export function createEngineLoop(
   }
 
   async function saveAlarmLog(changes: Partial<AlarmLog>): Promise<void> {
-    collections.record({ ...collections.data, alarms: { ...collections.data.alarms, ...changes } });
+    recordAlarmLog(changes);
     await collections.flush();
   }
 

@@ -4,6 +4,7 @@ import type { Shift } from '@/types/rule';
 
 import { shiftFrom } from '../day/claims';
 import { shiftName } from '../describe';
+import { sortedBy } from '../lists';
 import type { Outlook } from '../outlook';
 import type { Source } from '../resolution/claim';
 import type { ResolvedDay } from '../resolution/resolve-day';
@@ -90,6 +91,6 @@ export function getLegendMarks(
   return {
     hasHollowPaw: days.some((day) => pawOn(outlook, day) === 'hollow'),
     hasTimeOff: days.some((day) => day.winner?.source.kind === 'timeOff'),
-    shifts: [...shifts].sort((a, b) => a.time.localeCompare(b.time)),
+    shifts: sortedBy([...shifts], (shift) => shift.time),
   };
 }
